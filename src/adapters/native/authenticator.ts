@@ -1,0 +1,5 @@
+import type { Authenticator } from '../authenticator';
+
+export function createNativeAuthenticator(): Authenticator {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationScheduler } from '../notifications';
+
+export function createNativeNotifications(): NotificationScheduler {
+  return {};
+}

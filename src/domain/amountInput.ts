@@ -1,0 +1,104 @@
+import type { Decimals } from '../types/settings';
+import { MAX_AMOUNT, parseUnboundedAmount, roundMinorUnits } from './money';
+import { formatDecimalText, formatMinorUnits, SEPARATORS, type MoneyFormat } from './numberFormat';
+
+export type AmountError = 'required' | 'invalid' | 'negative' | 'zero' | 'tooLarge';
+
+export type AmountResult = { amount: number; error: null } | { amount: null; error: AmountError };
+
+export interface AmountRules {
+  decimals: Decimals;
+  /** Accepts zero, and reads blank text as zero. */
+  isOptional?: boolean;
+}
+
+/** Validates the text of an amount field and rounds it to `decimals`. */
+export function parseAmountInput(text: string, rules: AmountRules): AmountResult {
+  if (text.trim() === '') {
+    return rules.isOptional ? { amount: 0, error: null } : { amount: null, error: 'required' };
+  }
+  const exactAmount = parseUnboundedAmount(text);
+  if (exactAmount === null) {
+    return { amount: null, error: 'invalid' };
+  }
+  if (exactAmount < 0) {
+    return { amount: null, error: 'negative' };
+  }
+  if (exactAmount > MAX_AMOUNT) {
+    return { amount: null, error: 'tooLarge' };
+  }
+  const amount = roundMinorUnits(exactAmount, rules.decimals);
+  return amount === 0 && !rules.isOptional
+    ? { amount: null, error: 'zero' }
+    : { amount, error: null };
+}
+
+/** Returns the amount of text that has passed `parseAmountInput`. Blank text is zero. */
+export function readValidAmount(text: string, decimals: Decimals): number {
+  const { amount, error } = parseAmountInput(text, { decimals, isOptional: true });
+  if (amount === null) {
+    throw new Error(`Amount text was not validated: text=${text}, error=${error}`);
+  }
+  return amount;
+}
+
+/** Returns the text that an amount field shows for `amount`. */
+export function toAmountInput(amount: number, format: MoneyFormat): string {
+  return formatMinorUnits(amount, { ...format, currencySymbol: '' });
+}
+
+function splitEdit(
+  previousText: string,
+  nextText: string,
+): { prefix: string; insertion: string; suffix: string } {
+  const sharedLength = Math.min(previousText.length, nextText.length);
+  let prefixLength = 0;
+  while (prefixLength < sharedLength && previousText[prefixLength] === nextText[prefixLength]) {
+    prefixLength += 1;
+  }
+  let suffixLength = 0;
+  while (
+    prefixLength + suffixLength < sharedLength &&
+    previousText.at(-1 - suffixLength) === nextText.at(-1 - suffixLength)
+  ) {
+    suffixLength += 1;
+  }
+  const suffixIndex = nextText.length - suffixLength;
+  return {
+    prefix: nextText.slice(0, prefixLength),
+    insertion: nextText.slice(prefixLength, suffixIndex),
+    suffix: nextText.slice(suffixIndex),
+  };
+}
+
+/**
+ * Regroups the digits of an amount field after one edit. Text that is not a number is returned
+ * unchanged, so that validation can report it and nothing typed is lost.
+ */
+export function regroupAmountInput(
+  previousText: string,
+  nextText: string,
+  format: MoneyFormat,
+): string {
+  const { prefix, insertion, suffix } = splitEdit(previousText, nextText);
+  const isKeystroke = /^(\d*|[.,])$/.test(insertion);
+  if (!isKeystroke) {
+    const pastedAmount = parseUnboundedAmount(nextText);
+    const isExact = pastedAmount !== null && Number.isSafeInteger(pastedAmount);
+    return isExact ? toAmountInput(pastedAmount, format) : nextText;
+  }
+
+  const { group, decimal } = SEPARATORS[format.language];
+  const toPlainText = (text: string): string => text.replaceAll(group, '').replace(decimal, '.');
+  // A number pad shows the separator of the device region, so either one starts the fraction.
+  const plainInsertion = insertion.replace(/[.,]/, format.decimals === 0 ? '' : '.');
+  const plainText = toPlainText(prefix) + plainInsertion + toPlainText(suffix);
+  if (/^\d*(\.\d{0,2})?$/.test(plainText)) {
+    return formatDecimalText(
+      plainText.replace(/^0+(?=\d)/, '').replace(/^\./, '0.'),
+      format.language,
+    );
+  }
+  const isExcessFraction = insertion !== '' && /^[\d.]+$/.test(plainText);
+  return isExcessFraction ? previousText : nextText;
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const converterSlice = createSlice({ name: 'converter', initialState: {}, reducers: {} });
