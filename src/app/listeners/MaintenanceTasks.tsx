@@ -1,0 +1,3 @@
+export function MaintenanceTasks(): null {
+  return null;
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, radii, shadows, spacing } from '../../theme';
+import { useContentPadding } from './useContentPadding';
+
+interface FormContentProps {
+  children: ReactNode;
+  /** The main action. It stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The scrolling body of a form. It keeps the focused field above the keyboard and the footer. */
+export function FormContent({ children, footer }: FormContentProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const padding = useContentPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const hasFooter = Boolean(footer);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={(hasFooter ? footerHeight - insets.bottom : 0) + spacing.xxxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, padding, hasFooter && styles.contentAboveFooter]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {hasFooter && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  content: { flexGrow: 1, gap: spacing.md },
+  contentAboveFooter: { paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.bar,
+  },
+}));

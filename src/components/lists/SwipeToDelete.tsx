@@ -1,0 +1,67 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createThemedStyles, spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
+
+const DELETE_THRESHOLD = 96;
+
+interface SwipeToDeleteProps {
+  /** Id of the record. FlashList recycles rows, so the swipe resets when it changes. */
+  recordId: string;
+  onDelete(): Promise<void>;
+  /** Renders the row, which must spread the props that expose the swipe to screen readers. */
+  children(accessibilityProps: AccessibilityProps): ReactElement;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SwipeToDelete({
+  recordId,
+  onDelete,
+  children,
+  style,
+}: SwipeToDeleteProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useEffect(() => swipeableRef.current?.reset(), [recordId]);
+
+  async function handleSwipeEnd(): Promise<void> {
+    await onDelete();
+    // The row is still listed when the deletion failed.
+    swipeableRef.current?.close();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      rightThreshold={DELETE_THRESHOLD}
+      onSwipeableOpen={handleSwipeEnd}
+      containerStyle={style}
+      childrenContainerStyle={styles.row}
+      renderRightActions={() => (
+        <View style={styles.action}>
+          <Icon name="trash" size={22} color="onDanger" />
+        </View>
+      )}
+    >
+      {children({
+        accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
+        onAccessibilityAction: () => onDelete(),
+      })}
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { backgroundColor: colors.surface },
+  action: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: spacing.xxl,
+    backgroundColor: colors.danger,
+  },
+}));

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { typography } from '../../theme';
+import { Text, type TextProps } from './Text';
+
+// Upper bounds of the bundled font's advance widths, in em.
+const DIGIT_WIDTH = 0.66;
+const SEPARATOR_WIDTH = 0.36;
+
+interface FittedAmountProps extends Pick<
+  TextProps,
+  'variant' | 'color' | 'weight' | 'align' | 'aria-label'
+> {
+  children: string;
+}
+
+function estimateWidthInEm(text: string): number {
+  const separatorCount = text.replace(/[^., ]/g, '').length;
+  return separatorCount * SEPARATOR_WIDTH + (text.length - separatorCount) * DIGIT_WIDTH;
+}
+
+/** A number on one line that shrinks to the width of its parent, which must not depend on the text. */
+export function FittedAmount({
+  children,
+  variant = 'row',
+  ...textProps
+}: FittedAmountProps): ReactElement {
+  const [availableWidth, setAvailableWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
+  const { fontSize, lineHeight } = typography[variant];
+  const fittingScale = availableWidth / (estimateWidthInEm(children) * fontSize);
+  const scale = availableWidth === 0 ? 1 : Math.min(fontScale, fittingScale);
+
+  return (
+    <View
+      style={styles.container}
+      onLayout={event => setAvailableWidth(event.nativeEvent.layout.width)}
+    >
+      <Text
+        {...textProps}
+        variant={variant}
+        isNumeric
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={{ fontSize: fontSize * scale, lineHeight: lineHeight * Math.max(scale, 1) }}
+      >
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,17 @@
+export const settings = {
+  title: 'Settings',
+  general: 'General',
+  language: 'Language',
+  languages: { id: 'Bahasa Indonesia', en: 'English' },
+  currency: 'Currency',
+  currencySymbol: 'Currency symbol',
+  symbolRequired: 'Enter a symbol, such as Rp',
+  decimals: 'Decimals',
+  decimalOptions: { decimals0: 'No decimals', decimals2: '2 decimals' },
+  currencyHint: 'This changes how amounts look. Nothing is converted.',
+  monthStart: 'Month starts on',
+  monthStartValue: 'Day {{day}}',
+  monthStartHint: 'Pick your payday, and totals, statistics and budgets follow it.',
+  appearance: 'Appearance',
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+};

@@ -1,0 +1,3 @@
+import type * as en from '../en';
+
+export const budgets: typeof en.budgets = {};

@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../../types/navigation';
+
+export interface CategoriesParamList {
+  Categories: undefined;
+}
+
+export const categoriesScreens: ScreenRegistry<CategoriesParamList> = {};

@@ -1,0 +1,8 @@
+import type { ScreenRegistry } from '../../types/navigation';
+import type { TransactionFilter } from '../../types/transaction';
+
+export interface HistoryParamList {
+  History: { filter?: TransactionFilter; isSearchFocused?: boolean } | undefined;
+}
+
+export const historyScreens: ScreenRegistry<HistoryParamList> = {};

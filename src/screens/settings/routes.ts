@@ -1,0 +1,10 @@
+import type { ScreenRegistry } from '../../types/navigation';
+import { SettingsScreen } from './SettingsScreen';
+
+export interface SettingsParamList {
+  Settings: undefined;
+}
+
+export const settingsScreens: ScreenRegistry<SettingsParamList> = {
+  Settings: () => SettingsScreen,
+};
