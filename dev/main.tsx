@@ -1,0 +1,35 @@
+import { createRoot } from 'react-dom/client';
+import { createApp } from '../src/app/createApp';
+import { createPreviewAdapters } from './adapters/createPreviewAdapters';
+import { createSqliteClient, type SqliteClient } from './adapters/sqliteClient';
+import { createSimulatedDevice } from './device';
+import './fonts.css';
+import { ControlPanel } from './panel/ControlPanel';
+import './preview.css';
+import { createPreviewControls } from './previewControls';
+
+const appRoot = createRoot(document.getElementById('app')!);
+
+function startPreview(sqliteClient: SqliteClient): void {
+  const device = createSimulatedDevice();
+  const adapters = createPreviewAdapters(device, sqliteClient);
+  const App = createApp(adapters);
+  window.previewControls = createPreviewControls(device, adapters, sqliteClient);
+  appRoot.render(<App />);
+  createRoot(document.getElementById('panel')!).render(
+    <ControlPanel controls={window.previewControls} />,
+  );
+}
+
+function showStorageNotice(error: unknown): void {
+  const advice = window.isSecureContext
+    ? 'The preview is probably open in another tab, which holds its database. Close that tab and reload.'
+    : 'The preview needs a secure origin for its database. Open it on localhost or over HTTPS.';
+  appRoot.render(
+    <p className="notice" title={String(error)}>
+      {advice}
+    </p>,
+  );
+}
+
+createSqliteClient().then(startPreview, showStorageNotice);

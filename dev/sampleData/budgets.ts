@@ -1,0 +1,3 @@
+import type { SampleContext } from './SampleContext';
+
+export async function insertSampleBudgets(_context: SampleContext): Promise<void> {}
