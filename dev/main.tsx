@@ -7,6 +7,9 @@ import './fonts.css';
 import { ControlPanel } from './panel/ControlPanel';
 import './preview.css';
 import { createPreviewControls } from './previewControls';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
+
+suppressClickAfterDrag(document.getElementById('phone')!);
 
 const appRoot = createRoot(document.getElementById('app')!);
 

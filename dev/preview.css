@@ -35,6 +35,24 @@ body {
 #phone textarea {
   field-sizing: content;
 }
+/* react-native-web's switch is half the size of the phone's. Its children are the track and the thumb. */
+#phone div:has(> input[role='switch']) {
+  width: 48px !important;
+  height: 28px !important;
+}
+#phone div:has(> input[role='switch']) > :nth-child(1) {
+  height: 100% !important;
+  border-radius: 14px !important;
+}
+#phone div:has(> input[role='switch']) > :nth-child(2) {
+  width: 22px !important;
+  height: 22px !important;
+  margin: 3px !important;
+  box-shadow: none !important;
+}
+#phone div:has(> input[role='switch']:checked) > :nth-child(2) {
+  margin-left: -25px !important;
+}
 #app {
   display: flex;
   flex-direction: column;

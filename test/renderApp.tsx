@@ -61,6 +61,12 @@ export const pressButton = name => pressElement('button', name);
 export const selectTab = name => pressElement('tab', name);
 export const selectOption = name => pressElement('radio', name);
 
+/** Presses the tab bar's centre button, whose label an empty state may repeat. */
+export async function pressPrimaryAction(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await flushFrames();
+}
+
 export async function toggleSwitch(name) {
   const element = await screen.findByRole('switch', { name });
   fireEvent(element, 'valueChange', !element.props.value);

@@ -19,6 +19,7 @@ delete Intl.PluralRules;
 let consoleMessages = [];
 
 beforeEach(() => {
+  jest.useRealTimers();
   consoleMessages = [];
   for (const method of ['error', 'warn']) {
     jest
@@ -28,7 +29,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  jest.useRealTimers();
   if (consoleMessages.length > 0) {
     throw new Error(`Unexpected console output:\n${consoleMessages.join('\n')}`);
   }

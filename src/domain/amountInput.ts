@@ -17,7 +17,11 @@ export function parseAmountInput(text: string, rules: AmountRules): AmountResult
   if (text.trim() === '') {
     return rules.isOptional ? { amount: 0, error: null } : { amount: null, error: 'required' };
   }
-  const exactAmount = parseUnboundedAmount(text);
+  return checkAmountLimits(parseUnboundedAmount(text), rules);
+}
+
+/** Validates and rounds minor units. Null stands for input that is not a number. */
+export function checkAmountLimits(exactAmount: number | null, rules: AmountRules): AmountResult {
   if (exactAmount === null) {
     return { amount: null, error: 'invalid' };
   }

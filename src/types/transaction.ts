@@ -64,7 +64,9 @@ export interface TransactionPrefill {
   type?: TransactionType;
   amount?: number;
   walletId?: string;
-  categoryId?: string;
+  toWalletId?: string | null;
+  categoryId?: string | null;
+  feeAmount?: number;
   note?: string;
   source?: ExpenseSource;
 }

@@ -5,8 +5,7 @@ import { createThemedStyles, spacing } from '../../theme';
 import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '../gluestack';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import type { OverlayProps } from './Sheet';
-import { useOverlay } from './useOverlay';
+import { useOverlay, type OverlayProps } from './useOverlay';
 
 interface DialogProps extends OverlayProps {
   title: string;

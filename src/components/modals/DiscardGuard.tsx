@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
@@ -11,7 +10,6 @@ interface DiscardGuardProps {
 
 /** Asks before the close button, Android back or the iOS swipe leaves a changed form. */
 export function DiscardGuard({ hasChanges, isFinished = false }: DiscardGuardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -24,15 +22,10 @@ export function DiscardGuard({ hasChanges, isFinished = false }: DiscardGuardPro
   }, [isFinished, navigation]);
 
   return (
-    <Dialog
+    <DiscardDialog
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      title={t('common.discardTitle')}
-      message={t('common.discardMessage')}
-      confirmLabel={t('common.discard')}
-      cancelLabel={t('common.keepEditing')}
-      isDestructive
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onDiscard={() => blockedAction && navigation.dispatch(blockedAction)}
     />
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { PALETTE } from '../../domain/palette';
 import type { IconName } from '../../types/icon';
 import { ListRow } from '../lists/ListRow';
-import { Sheet, type OverlayProps } from './Sheet';
+import { Sheet } from './Sheet';
+import type { OverlayProps } from './useOverlay';
 
 export interface MenuAction {
   title: string;

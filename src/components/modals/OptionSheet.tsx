@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../lists/ListRow';
 import { Icon } from '../ui/Icon';
-import { Sheet, type OverlayProps } from './Sheet';
+import { Sheet } from './Sheet';
+import type { OverlayProps } from './useOverlay';
 
 export interface Option<Value> extends Pick<
   ListRowProps,
@@ -15,8 +16,8 @@ interface OptionSheetProps<Value> extends OverlayProps {
   options: Option<Value>[];
   selectedValue: Value | null | undefined;
   onSelect(value: Value): void;
-  /** Rows after the options, such as "New category". */
-  children?: ReactNode;
+  /** A first row that closes the sheet to create another option, such as "New category". */
+  creation?: { title: string; onPress(): void };
 }
 
 /** A single choice: one tap selects and closes. */
@@ -24,11 +25,22 @@ export function OptionSheet<Value extends string | number>({
   options,
   selectedValue,
   onSelect,
-  children,
+  creation,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
   return (
     <Sheet {...sheetProps} isList>
+      {creation && (
+        <ListRow
+          title={creation.title}
+          titleColor="primary"
+          icon="add"
+          onPress={() => {
+            sheetProps.onClose();
+            creation.onPress();
+          }}
+        />
+      )}
       {options.map(({ value, ...rowProps }) => (
         <ListRow
           key={value}
@@ -44,7 +56,6 @@ export function OptionSheet<Value extends string | number>({
           }}
         />
       ))}
-      {children}
     </Sheet>
   );
 }

@@ -1,98 +1,28 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { createThemedStyles, radii, spacing } from '../../theme';
-import {
-  Actionsheet,
-  ActionsheetBackdrop,
-  ActionsheetContent,
-  ActionsheetDragIndicatorWrapper,
-} from '../gluestack';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
-import { useOverlay } from './useOverlay';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
-export interface OverlayProps {
-  isOpen: boolean;
-  onClose(): void;
-}
-
-interface SheetProps extends OverlayProps {
-  title: string;
-  /** Replaces the title text; `title` remains the accessibility label. */
-  heading?: ReactNode;
+interface SheetProps extends Omit<SheetFrameProps, 'isDraggable'> {
   /** Removes the gutters and gaps, for children that are `ListRow`s. */
   isList?: boolean;
-  /**
-   * Rendered in a portal, one effect after the parent and outside its navigation context. Keep the
-   * state of a text field in a component inside the sheet, or its caret jumps.
-   */
-  children: ReactNode;
 }
 
-export function Sheet({
-  isOpen,
-  onClose,
-  title,
-  heading,
-  isList,
-  children,
-}: SheetProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { rootProps, motionProps, bottomInset } = useOverlay(isOpen);
+/** A scrolling bottom sheet. Use `FormSheet` for one with text fields. */
+export function Sheet({ isList, children, ...frameProps }: SheetProps): ReactElement {
   return (
-    <Actionsheet {...rootProps} isOpen={isOpen} onClose={onClose}>
-      <ActionsheetBackdrop {...motionProps} />
-      <ActionsheetContent
-        {...motionProps}
-        role="dialog"
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={styles.sheet}
+    <SheetFrame {...frameProps} isDraggable>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={isList ? styles.list : styles.content}
       >
-        <ActionsheetDragIndicatorWrapper style={styles.dragArea}>
-          <View style={styles.dragIndicator} />
-        </ActionsheetDragIndicatorWrapper>
-        <View style={styles.header}>
-          <View style={styles.title}>
-            {heading ?? (
-              <Text variant="title" role="heading" numberOfLines={2}>
-                {title}
-              </Text>
-            )}
-          </View>
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-        </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={{ marginBottom: bottomInset }}
-          contentContainerStyle={isList ? styles.list : styles.content}
-        >
-          {children}
-        </ScrollView>
-      </ActionsheetContent>
-    </Actionsheet>
+        {children}
+      </ScrollView>
+    </SheetFrame>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  sheet: { maxHeight: '92%', backgroundColor: colors.surface },
-  dragArea: {
-    alignItems: 'center',
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-    marginBottom: -spacing.sm,
-    zIndex: 1,
-  },
-  dragIndicator: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.border },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-  },
-  title: { flex: 1 },
+const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   list: { paddingBottom: spacing.sm },
-}));
+});

@@ -4,6 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS } from '../../theme';
 import { useCoverBackground } from './ModalBackground';
 
+export interface OverlayProps {
+  isOpen: boolean;
+  onClose(): void;
+}
+
 interface Overlay {
   /** Makes the overlay inert during its exit animation. */
   rootProps: { 'aria-hidden': boolean; pointerEvents: 'auto' | 'none' };

@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Tabs inside the gradient header. */

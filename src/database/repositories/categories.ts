@@ -2,7 +2,10 @@ import type { SqlExecutor } from '../../adapters/database';
 import type { StarterKey } from '../../domain/starterCategories';
 import { toNameKey, toSearchText } from '../../domain/text';
 import type { Category, CategoryKind } from '../../types/category';
-import { insertRows, selectRow } from '../sql';
+import { insertRows, selectRow, type ColumnValues } from '../sql';
+
+/** Every column of a deleted category, for undo. */
+export type CategoryRow = ColumnValues;
 
 export function listCategories(executor: SqlExecutor): Promise<Category[]> {
   return executor.execute('SELECT id, name, kind, color, icon FROM categories ORDER BY sortOrder');
@@ -40,4 +43,26 @@ export async function insertCategory(
       sortOrder,
     },
   ]);
+}
+
+/** Resolves with false when no category has the id. A new name stops following the language. */
+export async function updateCategory(
+  executor: SqlExecutor,
+  { id, name, color, icon }: Category,
+): Promise<boolean> {
+  const rows = await executor.execute(
+    `UPDATE categories SET hasCustomName = (hasCustomName OR name <> ?1),
+       name = ?1, nameKey = ?2, searchText = ?3, color = ?4, icon = ?5
+     WHERE id = ?6 RETURNING id`,
+    [name, toNameKey(name), toSearchText(name), color, icon, id],
+  );
+  return rows.length > 0;
+}
+
+export function deleteCategoryRow(executor: SqlExecutor, id: string): Promise<CategoryRow> {
+  return selectRow(executor, 'DELETE FROM categories WHERE id = ? RETURNING *', [id]);
+}
+
+export function restoreCategoryRow(executor: SqlExecutor, row: CategoryRow): Promise<void> {
+  return insertRows(executor, 'categories', [row]);
 }

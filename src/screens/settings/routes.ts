@@ -3,6 +3,7 @@ import { SettingsScreen } from './SettingsScreen';
 
 export interface SettingsParamList {
   Settings: undefined;
+  About: undefined;
 }
 
 export const settingsScreens: ScreenRegistry<SettingsParamList> = {

@@ -1,3 +1,34 @@
 import type * as en from '../en';
 
-export const transactions: typeof en.transactions = {};
+export const transactions: typeof en.transactions = {
+  title: 'Transaksi',
+  newExpense: 'Pengeluaran baru',
+  types: { expense: 'Keluar', income: 'Masuk', transfer: 'Transfer' },
+  save: { expense: 'Simpan pengeluaran', income: 'Simpan pemasukan', transfer: 'Simpan transfer' },
+  saved: {
+    expense: 'Pengeluaran disimpan',
+    income: 'Pemasukan disimpan',
+    transfer: 'Transfer disimpan',
+  },
+  deleted: 'Transaksi dihapus',
+  missingMessage: 'Transaksi ini sudah tidak ada di dompetmu.',
+  duplicate: 'Duplikat',
+  paste: 'Tempel jumlah',
+  nothingToPaste: 'Salin jumlahnya dulu, lalu tempel di sini',
+  add: 'Tambah',
+  subtract: 'Kurang',
+  multiply: 'Kali',
+  divide: 'Bagi',
+  divisionByZero: 'Tidak bisa dibagi 0',
+  categoryRequired: 'Pilih kategorinya dulu',
+  moreCategories: 'Semua',
+  note: 'Catatan',
+  notePlaceholder: 'Tambah catatan',
+  from: 'Dari',
+  to: 'Ke',
+  fee: 'Biaya transfer',
+  secondWalletTitle: 'Transfer butuh dua dompet',
+  secondWalletMessage: 'Tambahkan rekening bank, tabungan, atau e-wallet untuk memindahkan uang.',
+  createWallet: 'Tambah dompet lain',
+  billAlreadyPaid: 'Tagihan ini sudah ditandai lunas.',
+};

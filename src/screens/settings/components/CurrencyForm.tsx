@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { WrapRow } from '../../../components/layout/WrapRow';
+import { SheetForm } from '../../../components/modals/FormSheet';
 import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
 import { FittedAmount } from '../../../components/ui/FittedAmount';
@@ -39,7 +40,16 @@ export function CurrencyForm({ onSaved }: { onSaved(): void }): ReactElement {
   }
 
   return (
-    <>
+    <SheetForm
+      hasChanges={form.formState.isDirty}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={form.formState.isSubmitting}
+          onPress={form.handleSubmit(saveCurrency)}
+        />
+      }
+    >
       <FittedAmount variant="display" color="primary" align="center">
         {formatMinorUnits(EXAMPLE_AMOUNT, { ...values, language })}
       </FittedAmount>
@@ -58,18 +68,13 @@ export function CurrencyForm({ onSaved }: { onSaved(): void }): ReactElement {
             role="radio"
             label={t(`settings.decimalOptions.decimals${option}`)}
             isSelected={values.decimals === option}
-            onPress={() => form.setValue('decimals', option)}
+            onPress={() => form.setValue('decimals', option, { shouldDirty: true })}
           />
         ))}
       </WrapRow>
       <Text variant="caption" color="textSubtle">
         {t('settings.currencyHint')}
       </Text>
-      <Button
-        label={t('common.save')}
-        isLoading={form.formState.isSubmitting}
-        onPress={form.handleSubmit(saveCurrency)}
-      />
-    </>
+    </SheetForm>
   );
 }

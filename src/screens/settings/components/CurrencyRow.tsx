@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/lists/ListRow';
-import { Sheet } from '../../../components/modals/Sheet';
+import { FormSheet } from '../../../components/modals/FormSheet';
 import { PALETTE } from '../../../domain/palette';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useFormatter } from '../../../i18n/FormatterContext';
@@ -21,9 +21,9 @@ export function CurrencyRow(): ReactElement {
         hasChevron
         onPress={sheet.open}
       />
-      <Sheet {...sheet.props} title={t('settings.currency')}>
+      <FormSheet {...sheet.props} title={t('settings.currency')}>
         <CurrencyForm onSaved={sheet.props.onClose} />
-      </Sheet>
+      </FormSheet>
     </>
   );
 }

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from './Dialog';
+import type { OverlayProps } from './useOverlay';
+
+export function DiscardDialog({
+  onDiscard,
+  ...overlayProps
+}: OverlayProps & { onDiscard(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      {...overlayProps}
+      title={t('common.discardTitle')}
+      message={t('common.discardMessage')}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('common.keepEditing')}
+      isDestructive
+      onConfirm={onDiscard}
+    />
+  );
+}

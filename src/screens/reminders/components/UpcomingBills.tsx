@@ -1,0 +1,3 @@
+export function UpcomingBills(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AppLockRow(): null {
+  return null;
+}

@@ -1,0 +1,44 @@
+import { deleteTransaction } from '../../database/repositories/transactions';
+import {
+  findTransactionWithFee,
+  restoreTransaction,
+  saveTransaction,
+  type SaveTransactionInput,
+  type SaveTransactionResult,
+  type TransactionWithFee,
+} from '../../services/transactions';
+import { baseApi, createQueryFn } from './baseApi';
+
+export const transactionsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    // No tags: the editor reads its record once, and a save or deletion must not replace the open form.
+    findTransaction: build.query<TransactionWithFee | null, string>({
+      queryFn: createQueryFn(({ database }, id) => findTransactionWithFee(database, id)),
+      keepUnusedDataFor: 0,
+    }),
+    saveTransaction: build.mutation<SaveTransactionResult, SaveTransactionInput>({
+      queryFn: createQueryFn(saveTransaction),
+      invalidatesTags: (_result, _error, { feeAmount, source }) => [
+        'Transaction',
+        // A fee creates the category Fees again if it was deleted.
+        feeAmount > 0 ? 'Category' : null,
+        source?.kind === 'checklist' ? 'Note' : null,
+      ],
+    }),
+    deleteTransaction: build.mutation<void, string>({
+      queryFn: createQueryFn(({ database }, id) => deleteTransaction(database, id)),
+      invalidatesTags: ['Transaction'],
+    }),
+    restoreTransaction: build.mutation<void, TransactionWithFee>({
+      queryFn: createQueryFn(restoreTransaction),
+      invalidatesTags: ['Transaction'],
+    }),
+  }),
+});
+
+export const {
+  useFindTransactionQuery,
+  useSaveTransactionMutation,
+  useDeleteTransactionMutation,
+  useRestoreTransactionMutation,
+} = transactionsApi;
