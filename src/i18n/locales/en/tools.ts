@@ -1,1 +1,8 @@
-export const tools = {};
+export const tools = {
+  tiles: {
+    Discount: { title: 'Discount & Tax', description: 'What a promo really costs' },
+    Split: { title: 'Split Bill', description: 'Equally, or by what each one had' },
+    Converter: { title: 'Unit Converter', description: 'Length, weight, temperature, volume' },
+    Scanner: { title: 'Scanner', description: 'QR codes and barcodes' },
+  },
+};

@@ -1,3 +1,10 @@
 import type * as en from '../en';
 
-export const tools: typeof en.tools = {};
+export const tools: typeof en.tools = {
+  tiles: {
+    Discount: { title: 'Diskon & Pajak', description: 'Harga akhir setelah promo' },
+    Split: { title: 'Bagi Tagihan', description: 'Sama rata, atau sesuai pesanan' },
+    Converter: { title: 'Konversi Satuan', description: 'Panjang, berat, suhu, volume' },
+    Scanner: { title: 'Pemindai', description: 'Kode QR dan barcode' },
+  },
+};
