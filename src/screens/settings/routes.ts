@@ -4,6 +4,7 @@ import { SettingsScreen } from './SettingsScreen';
 export interface SettingsParamList {
   Settings: undefined;
   About: undefined;
+  Licenses: undefined;
 }
 
 export const settingsScreens: ScreenRegistry<SettingsParamList> = {

@@ -14,4 +14,10 @@ export const settings = {
   monthStartHint: 'Pick your payday, and totals, statistics and budgets follow it.',
   appearance: 'Appearance',
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+  notifications: 'Notifications',
+  privacy: 'Privacy',
+  data: 'Your data',
+  exportCsv: 'Export transactions',
+  importCsv: 'Import transactions',
+  footer: 'Bekal {{version}} · Everything stays on this phone',
 };

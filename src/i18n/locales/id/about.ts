@@ -1,3 +1,5 @@
 import type * as en from '../en';
 
-export const about: typeof en.about = {};
+export const about: typeof en.about = {
+  title: 'Tentang',
+};

@@ -16,4 +16,10 @@ export const settings: typeof en.settings = {
   monthStartHint: 'Pilih tanggal gajianmu. Total, statistik, dan anggaran akan mengikutinya.',
   appearance: 'Tampilan',
   appearances: { system: 'Ikuti HP', light: 'Terang', dark: 'Gelap' },
+  notifications: 'Notifikasi',
+  privacy: 'Privasi',
+  data: 'Datamu',
+  exportCsv: 'Ekspor transaksi',
+  importCsv: 'Impor transaksi',
+  footer: 'Bekal {{version}} · Semua tersimpan di HP ini saja',
 };

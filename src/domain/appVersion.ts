@@ -1,0 +1,2 @@
+/** Equals `version` in package.json, which Metro would otherwise bundle whole. */
+export const APP_VERSION = '1.0.0';
