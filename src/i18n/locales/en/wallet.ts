@@ -1,1 +1,15 @@
-export const wallet = {};
+export const wallet = {
+  totalBalance: 'Total balance',
+  hideAmounts: 'Hide amounts',
+  showAmounts: 'Show amounts',
+  search: 'Search transactions',
+  net: 'Net',
+  statistics: 'Statistics',
+  budgets: 'Budgets',
+  wallets: 'Wallets',
+  manage: 'Manage',
+  archived: 'Archived',
+  recent: 'Recent',
+  emptyTitle: 'No transactions yet',
+  emptyMessage: 'Log what you spend and earn to see where your money goes.',
+};
