@@ -1,3 +1,8 @@
-import type * as en from '../en';
-
-export const split: typeof en.split = {};
+export const split = {
+  title: 'Bagi Tagihan',
+  untitled: 'Patungan',
+  personCount_one: '{{count}} orang',
+  personCount_other: '{{count}} orang',
+  settled: 'Lunas semua',
+  outstanding: 'Kurang {{amount}}',
+};

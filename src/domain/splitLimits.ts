@@ -1,0 +1,6 @@
+export const MIN_SPLIT_PERSON_COUNT = 2;
+export const MAX_SPLIT_PERSON_COUNT = 20;
+export const MAX_SPLIT_ITEM_COUNT = 200;
+export const MAX_SPLIT_TITLE_LENGTH = 60;
+export const MAX_SPLIT_PERSON_NAME_LENGTH = 30;
+export const MAX_SPLIT_ITEM_NAME_LENGTH = 60;
