@@ -1,0 +1,123 @@
+import type { ChecklistItem } from '../types/note';
+import { createId } from '../utils/createId';
+
+const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
+const TICK_MARKER = /^\[([ x])\]\s+/i;
+
+export type ChecklistLine = Pick<ChecklistItem, 'text' | 'done'>;
+
+/** A caret position in a checklist. */
+export interface ItemCaret {
+  itemId: string;
+  index: number;
+}
+
+export interface ChecklistTotals {
+  total: number;
+  expensedTotal: number;
+  /** Sum and ids of the ticked, priced items that are not yet saved as an expense. */
+  pendingTotal: number;
+  pendingItemIds: string[];
+}
+
+export function createItem(fields: Partial<ChecklistItem> = {}): ChecklistItem {
+  return { id: createId(), text: '', done: false, price: null, isExpensed: false, ...fields };
+}
+
+/** Returns the non-blank lines of `text`, trimmed. */
+export function splitLines(text: string): string[] {
+  return text
+    .split(LINE_BREAK)
+    .map(line => line.trim())
+    .filter(Boolean);
+}
+
+export function parseLines(text: string): ChecklistLine[] {
+  return splitLines(text).map(line => ({
+    text: line.replace(TICK_MARKER, ''),
+    done: TICK_MARKER.exec(line)?.[1]?.toLowerCase() === 'x',
+  }));
+}
+
+export function formatMarkedLine({ text, done }: ChecklistLine): string {
+  return `[${done ? 'x' : ' '}] ${text.trim()}`;
+}
+
+export function hasText(item: ChecklistLine): boolean {
+  return item.text.trim() !== '';
+}
+
+/** The inverse of `parseLines`. An unticked line is marked only when its text starts like a marker. */
+export function formatLines(lines: ChecklistLine[]): string {
+  return lines
+    .filter(hasText)
+    .map(line => {
+      const text = line.text.trim();
+      return line.done || TICK_MARKER.test(text) ? formatMarkedLine(line) : text;
+    })
+    .join('\n');
+}
+
+export function setItemDone(item: ChecklistItem, done: boolean): ChecklistItem {
+  return item.done === done ? item : { ...item, done, isExpensed: false };
+}
+
+/** Flags the items in `itemIds` that are still ticked. */
+export function flagExpensedItems(items: ChecklistItem[], itemIds: string[]): ChecklistItem[] {
+  return items.map(item =>
+    item.done && itemIds.includes(item.id) ? { ...item, isExpensed: true } : item,
+  );
+}
+
+export function hasLineBreak(text: string): boolean {
+  return LINE_BREAK.test(text);
+}
+
+/**
+ * Returns the items that replace `item` once Return or a paste has put line breaks in its `text`.
+ * The caret goes after the line break for Return, and to the end of the last line for a paste.
+ */
+export function splitItem(
+  item: ChecklistItem,
+  text: string,
+): { items: ChecklistItem[]; caret: ItemCaret } {
+  const [head = '', tail = '', ...otherLines] = text.split(LINE_BREAK);
+  const isReturn = otherLines.length === 0 && (tail === '' || head + tail === item.text);
+  if (isReturn && head === '' && tail !== '') {
+    return { items: [createItem(), item], caret: { itemId: item.id, index: 0 } };
+  }
+  if (isReturn) {
+    const nextItem = createItem({ text: tail.trim() });
+    return {
+      items: [{ ...item, text: head.trim() }, nextItem],
+      caret: { itemId: nextItem.id, index: 0 },
+    };
+  }
+
+  const [firstLine = { text: '', done: false }, ...pastedLines] = parseLines(text);
+  const firstItem = { ...item, text: firstLine.text, done: item.done || firstLine.done };
+  const pastedItems = pastedLines.map(line => createItem(line));
+  const lastItem = pastedItems.at(-1) ?? firstItem;
+  return {
+    items: [firstItem, ...pastedItems],
+    caret: { itemId: lastItem.id, index: lastItem.text.length },
+  };
+}
+
+function sumPrices(items: ChecklistItem[]): number {
+  return items.reduce((total, item) => total + (item.price ?? 0), 0);
+}
+
+export function hasPrice(item: ChecklistItem): boolean {
+  return item.price !== null;
+}
+
+export function calculateChecklistTotals(items: ChecklistItem[]): ChecklistTotals {
+  const pendingItems = items.filter(item => item.done && !item.isExpensed && hasPrice(item));
+  return {
+    total: sumPrices(items),
+    expensedTotal: sumPrices(items.filter(item => item.isExpensed)),
+    pendingTotal: sumPrices(pendingItems),
+    pendingItemIds: pendingItems.map(item => item.id),
+  };
+}
