@@ -1,3 +1,35 @@
 import type * as en from '../en';
 
-export const statistics: typeof en.statistics = {};
+export const statistics: typeof en.statistics = {
+  title: 'Anggaran & statistik',
+  sections: { statistics: 'Statistik', budgets: 'Anggaran' },
+  month: 'Bulan',
+  pickMonth: 'Pilih bulan',
+  previousMonth: 'Bulan sebelumnya',
+  nextMonth: 'Bulan berikutnya',
+  previousYear: 'Tahun sebelumnya',
+  nextYear: 'Tahun berikutnya',
+  thisMonth: 'Ke bulan ini',
+  emptyTitle: 'Belum ada grafik',
+  emptyMessage: 'Catat pemasukan dan pengeluaran {{month}} untuk melihat ke mana uangmu pergi.',
+  categoryTitle: { expense: 'Ke mana saja', income: 'Dari mana saja' },
+  total: { expense: 'Keluar', income: 'Masuk' },
+  categorySummary: {
+    expense: 'Pengeluaran {{total}}. Porsi terbesar adalah {{category}}, {{share}}.',
+    income: 'Pemasukan {{total}}. Porsi terbesar adalah {{category}}, {{share}}.',
+  },
+  noTransactions: {
+    expense: 'Tidak ada pengeluaran bulan ini',
+    income: 'Tidak ada pemasukan bulan ini',
+  },
+  showAll: 'Lihat semua {{categoryCount}} kategori',
+  showFewer: 'Lihat lebih sedikit',
+  change: { more: 'Naik {{percent}}', less: 'Turun {{percent}}', same: 'Hampir sama' },
+  recentMonthsTitle: '6 bulan terakhir',
+  monthSummary: '{{month}}, pemasukan {{income}}, pengeluaran {{expense}}',
+  calendarTitle: 'Hari ke hari',
+  perDay: '{{amount}} per hari',
+  highestDay: 'Tertinggi: {{amount}} pada {{date}}',
+  lowSpending: 'Sedikit',
+  highSpending: 'Banyak',
+};
