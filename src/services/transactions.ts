@@ -11,8 +11,11 @@ import {
   insertTransactions,
   upsertTransaction,
 } from '../database/repositories/transactions';
+import { findCrossedBudget, type ActiveBudget } from '../domain/budgets';
+import { toLocalTimestamp } from '../domain/localTime';
 import { buildTransaction } from '../domain/transactions';
 import type { ExpenseSource, Transaction } from '../types/transaction';
+import { listBudgetsAt } from './budgets';
 
 /** A transaction and, for a transfer, the expense that is its fee. */
 export interface TransactionWithFee {
@@ -27,7 +30,13 @@ export interface SaveTransactionInput {
   source?: ExpenseSource;
 }
 
-export type SaveTransactionResult = { status: 'saved' } | { status: 'billAlreadyPaid' };
+export type SaveTransactionResult =
+  | {
+      status: 'saved';
+      /** The budget that this save took to its warning level or over its limit. */
+      crossedBudget: ActiveBudget | null;
+    }
+  | { status: 'billAlreadyPaid' };
 
 /** Finds a transaction. The id of a fee resolves to its transfer, with which it is edited. */
 export async function findTransactionWithFee(
@@ -93,11 +102,16 @@ export function saveTransaction(
     if (payment && payment.id !== record.id) {
       return { status: 'billAlreadyPaid' };
     }
+    const localOccurredAt = toLocalTimestamp(record.occurredAt, record.utcOffsetMinutes);
+    const budgetsBefore = await listBudgetsAt(transaction, localOccurredAt);
+
     const billFields = bill && { billReminderId: bill.reminderId, billDueDate: bill.dueDate };
     await upsertTransaction(transaction, { ...record, ...billFields });
     await saveFee(transaction, record, feeAmount, clock.getCurrentTime());
     await updateSource(transaction, record, source);
-    return { status: 'saved' };
+
+    const budgetsAfter = await listBudgetsAt(transaction, localOccurredAt);
+    return { status: 'saved', crossedBudget: findCrossedBudget(budgetsBefore, budgetsAfter) };
   });
 }
 

@@ -1,10 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  showSuccessToast,
-  showUndoToast,
-  showWarningToast,
-} from '../../../components/modals/toasts';
+import { showUndoToast, showWarningToast } from '../../../components/modals/toasts';
 import type { SaveTransactionInput, TransactionWithFee } from '../../../services/transactions';
 import {
   useDeleteTransactionMutation,
@@ -13,6 +9,7 @@ import {
 } from '../../../state/api/transactionsApi';
 import { useAppDispatch } from '../../../state/hooks';
 import { updateDisplay } from '../../../state/slices/displaySlice';
+import { useSaveConfirmation } from './useSaveConfirmation';
 
 interface TransactionActions {
   /** True once a save or deletion has succeeded. */
@@ -27,9 +24,22 @@ export function useTransactionActions(): TransactionActions {
   const [saveTransaction] = useSaveTransactionMutation();
   const [deleteTransaction] = useDeleteTransactionMutation();
   const [restoreTransaction] = useRestoreTransactionMutation();
+  const confirmSave = useSaveConfirmation();
   const [isFinished, setIsFinished] = useState(false);
+  const hasStartedRef = useRef(false);
 
-  async function saveRecord(input: SaveTransactionInput, isNew: boolean): Promise<void> {
+  // A repeated save crosses no budget threshold, so its toast would replace the first one's warning.
+  async function runOnce(write: () => Promise<boolean>): Promise<void> {
+    if (hasStartedRef.current) {
+      return;
+    }
+    hasStartedRef.current = true;
+    const hasSucceeded = await write();
+    hasStartedRef.current = hasSucceeded;
+    setIsFinished(hasSucceeded);
+  }
+
+  async function trySave(input: SaveTransactionInput, isNew: boolean): Promise<boolean> {
     const { data: result } = await saveTransaction(input);
     if (result?.status === 'billAlreadyPaid') {
       showWarningToast(t('transactions.billAlreadyPaid'));
@@ -37,18 +47,22 @@ export function useTransactionActions(): TransactionActions {
       if (isNew) {
         dispatch(updateDisplay({ lastWalletId: input.record.walletId }));
       }
-      showSuccessToast(t(`transactions.saved.${input.record.type}`));
-      setIsFinished(true);
+      confirmSave(input.record, result.crossedBudget);
     }
+    return result?.status === 'saved';
   }
 
-  async function deleteRecord(stored: TransactionWithFee): Promise<void> {
+  async function tryDelete(stored: TransactionWithFee): Promise<boolean> {
     const { error } = await deleteTransaction(stored.record.id);
     if (!error) {
       showUndoToast(t('transactions.deleted'), () => restoreTransaction(stored));
-      setIsFinished(true);
     }
+    return !error;
   }
 
-  return { isFinished, saveRecord, deleteRecord };
+  return {
+    isFinished,
+    saveRecord: (input, isNew) => runOnce(() => trySave(input, isNew)),
+    deleteRecord: stored => runOnce(() => tryDelete(stored)),
+  };
 }
