@@ -1,1 +1,16 @@
-export const bills = {};
+export const bills = {
+  title: 'Bill',
+  sectionTitle: 'Bills due',
+  hint: 'It shows in Wallet {{days}} days before it’s due. Nothing is recorded until you mark it as paid.',
+  chooseLater: 'Choose when paying',
+  attach: 'Attach bill',
+  remove: 'Remove bill',
+  markPaid: 'Mark as paid',
+  skip: 'Skip',
+  skipped: 'Bill skipped',
+  alreadySettled: 'This bill is already paid or skipped.',
+  overdue: 'Overdue · {{date}}',
+  moreDue: '+{{total}} more due',
+  showAll: 'Show all ({{total}})',
+  showFewer: 'Show fewer',
+};

@@ -1,3 +1,18 @@
 import type * as en from '../en';
 
-export const bills: typeof en.bills = {};
+export const bills: typeof en.bills = {
+  title: 'Tagihan',
+  sectionTitle: 'Tagihan jatuh tempo',
+  hint: 'Muncul di Dompet {{days}} hari sebelum jatuh tempo. Baru dicatat setelah kamu menandainya lunas.',
+  chooseLater: 'Pilih saat bayar',
+  attach: 'Lampirkan tagihan',
+  remove: 'Hapus tagihan',
+  markPaid: 'Tandai lunas',
+  skip: 'Lewati',
+  skipped: 'Tagihan dilewati',
+  alreadySettled: 'Tagihan ini sudah lunas atau dilewati.',
+  overdue: 'Terlambat · {{date}}',
+  moreDue: '+{{total}} lagi',
+  showAll: 'Semua ({{total}})',
+  showFewer: 'Ringkas',
+};

@@ -1,0 +1,126 @@
+/** Due dates are local dates as YYYY-MM-DD, so they do not change with the time zone. */
+import difference from 'lodash-es/difference';
+import range from 'lodash-es/range';
+import union from 'lodash-es/union';
+import type { Bill, ReminderSchedule } from '../types/reminder';
+import { getDayRange, toLocalTimestamp } from './localTime';
+import { addPeriods, countPeriods, type Period } from './recurrence';
+
+export type BillTerm = Pick<Bill, 'startDate' | 'carriedDates'>;
+
+export interface BillSchedule extends ReminderSchedule {
+  bill: BillTerm;
+}
+
+export interface DateMove {
+  fromDate: string;
+  toDate: string;
+}
+
+export interface RescheduledBill extends BillTerm {
+  /** Payments and skips that follow their occurrence to another date. */
+  moves: DateMove[];
+}
+
+export function toLocalDate(instant: number, utcOffsetMinutes?: number): string {
+  return new Date(toLocalTimestamp(instant, utcOffsetMinutes)).toISOString().slice(0, 10);
+}
+
+/** Returns the local timestamp of the start of `date`. */
+export function parseLocalDate(date: string): number {
+  return Date.parse(`${date}T00:00:00Z`);
+}
+
+function getAnchorDay({ fireAt, utcOffsetMinutes }: ReminderSchedule): number {
+  return getDayRange(toLocalTimestamp(fireAt, utcOffsetMinutes)).start;
+}
+
+function getAnchorDate({ fireAt, utcOffsetMinutes }: ReminderSchedule): string {
+  return toLocalDate(fireAt, utcOffsetMinutes);
+}
+
+/** The anchor has index 0, and a negative index continues the series backwards. */
+function getDateAtIndex(schedule: ReminderSchedule, period: Period, index: number): string {
+  return toLocalDate(addPeriods(getAnchorDay(schedule), period, index), 0);
+}
+
+function getNearestIndex(schedule: ReminderSchedule, period: Period, date: string): number {
+  return Math.round(countPeriods(getAnchorDay(schedule), period, parseLocalDate(date)));
+}
+
+function getFirstDueIndex(schedule: BillSchedule, period: Period): number {
+  const { startDate } = schedule.bill;
+  const index = getNearestIndex(schedule, period, startDate);
+  return Math.max(0, getDateAtIndex(schedule, period, index) < startDate ? index + 1 : index);
+}
+
+function listSeriesDates(schedule: BillSchedule, lastDate: string): string[] {
+  const { repeat } = schedule;
+  if (repeat === 'none') {
+    return [getAnchorDate(schedule)];
+  }
+  const endIndex = getNearestIndex(schedule, repeat, lastDate) + 1;
+  return range(getFirstDueIndex(schedule, repeat), endIndex, 1).map(index =>
+    getDateAtIndex(schedule, repeat, index),
+  );
+}
+
+/** Returns every due date up to and including `lastDate`, settled or not, in order. */
+export function listDueDates(schedule: BillSchedule, lastDate: string): string[] {
+  return union(schedule.bill.carriedDates, listSeriesDates(schedule, lastDate))
+    .filter(date => date <= lastDate)
+    .sort();
+}
+
+/** Moves every occurrence, with its payment or skip, to the nearest date of the new series. */
+function shiftSeries(
+  previous: BillSchedule,
+  next: ReminderSchedule,
+  period: Period,
+  settledDates: string[],
+  overdueDates: string[],
+): RescheduledBill {
+  const indexOffset = getNearestIndex(next, period, getAnchorDate(previous));
+  const getIndex = (date: string): number => getNearestIndex(previous, period, date);
+  const isInSeries = (date: string): boolean =>
+    !previous.bill.carriedDates.includes(date) &&
+    getDateAtIndex(previous, period, getIndex(date)) === date;
+  const hasCounterpart = (date: string): boolean =>
+    isInSeries(date) && getIndex(date) + indexOffset >= 0;
+  return {
+    startDate: getDateAtIndex(next, period, getFirstDueIndex(previous, period) + indexOffset),
+    carriedDates: [...settledDates, ...overdueDates].filter(date => !hasCounterpart(date)),
+    moves: settledDates.filter(hasCounterpart).map(fromDate => ({
+      fromDate,
+      toDate: getDateAtIndex(next, period, getIndex(fromDate) + indexOffset),
+    })),
+  };
+}
+
+/** Applies an edit so that a settled occurrence stays settled and an overdue one stays due. */
+export function rescheduleBill(
+  previous: BillSchedule,
+  next: ReminderSchedule,
+  settledDates: string[],
+  now: number,
+): RescheduledBill {
+  const today = toLocalDate(now);
+  const { startDate, carriedDates } = previous.bill;
+  const move = { fromDate: getAnchorDate(previous), toDate: getAnchorDate(next) };
+  const overdueDates = difference(listDueDates(previous, today), [today], settledDates);
+
+  if (previous.repeat !== next.repeat) {
+    return { startDate: today, carriedDates: [...settledDates, ...overdueDates], moves: [] };
+  }
+  if (move.fromDate === move.toDate) {
+    return { startDate, carriedDates, moves: [] };
+  }
+  if (next.repeat === 'none') {
+    // A new date on an elapsed one-time bill is a new occurrence, which its old payment does not settle.
+    return { startDate, carriedDates, moves: previous.fireAt > now ? [move] : [] };
+  }
+  if (settledDates.length === 0 && overdueDates.length === 0) {
+    return { startDate: today, carriedDates, moves: [] };
+  }
+  return shiftSeries(previous, next, next.repeat, settledDates, overdueDates);
+}

@@ -1,0 +1,80 @@
+import sortBy from 'lodash-es/sortBy';
+import uniqBy from 'lodash-es/uniqBy';
+import type { Reminder, TriggerRepeat } from '../types/reminder';
+import { toInstant, toLocalTimestamp } from './localTime';
+import { addPeriods, getActiveSnooze, listOccurrences } from './recurrence';
+
+/** Notifee's limit on Android. iOS allows 64. */
+export const MAX_TRIGGER_COUNT = 50;
+
+/** Occurrences scheduled ahead for a repeat that the system cannot continue on its own. */
+const LOOKAHEAD_COUNT = 12;
+
+export interface PlannedTrigger {
+  id: string;
+  reminder: Reminder;
+  fireAt: number;
+  repeat: TriggerRepeat;
+}
+
+/** The time is part of the id, so that scheduling the next occurrence never replaces a pending one. */
+export function formatTriggerId(reminderId: string, fireAt: number): string {
+  return `${reminderId}@${fireAt}`;
+}
+
+export function parseTriggerId(triggerId: string): { reminderId: string; fireAt: number } {
+  const separatorIndex = triggerId.lastIndexOf('@');
+  return {
+    reminderId: triggerId.slice(0, separatorIndex),
+    fireAt: Number(triggerId.slice(separatorIndex + 1)),
+  };
+}
+
+function createTrigger(
+  reminder: Reminder,
+  fireAt: number,
+  repeat: TriggerRepeat = 'none',
+): PlannedTrigger {
+  return { id: formatTriggerId(reminder.id, fireAt), reminder, fireAt, repeat };
+}
+
+function getTriggerRepeat(
+  { fireAt, utcOffsetMinutes, repeat }: Reminder,
+  now: number,
+): TriggerRepeat {
+  if (repeat !== 'daily' && repeat !== 'weekly') {
+    return 'none';
+  }
+  // iOS ignores the start date of a repeating trigger, and would fire before a distant anchor.
+  const localAnchor = toLocalTimestamp(fireAt, utcOffsetMinutes);
+  return toInstant(addPeriods(localAnchor, repeat, -1)) <= now ? repeat : 'none';
+}
+
+function listNextTriggers(reminder: Reminder, now: number): PlannedTrigger[] {
+  const triggers = listOccurrences(reminder, now, 1).map(fireAt =>
+    createTrigger(reminder, fireAt, getTriggerRepeat(reminder, now)),
+  );
+  const snoozedUntil = getActiveSnooze(reminder, now);
+  return snoozedUntil === null ? triggers : [...triggers, createTrigger(reminder, snoozedUntil)];
+}
+
+function listLaterTriggers(reminder: Reminder, now: number): PlannedTrigger[] {
+  if (getTriggerRepeat(reminder, now) !== 'none') {
+    return [];
+  }
+  return listOccurrences(reminder, now, LOOKAHEAD_COUNT)
+    .slice(1)
+    .map(fireAt => createTrigger(reminder, fireAt));
+}
+
+/** Returns the triggers to hold: every next occurrence, soonest first, and then the later ones. */
+export function planTriggers(
+  enabledReminders: Reminder[],
+  now: number,
+  maxCount: number,
+): PlannedTrigger[] {
+  const nextTriggers = enabledReminders.flatMap(reminder => listNextTriggers(reminder, now));
+  const laterTriggers = enabledReminders.flatMap(reminder => listLaterTriggers(reminder, now));
+  const triggers = [...sortBy(nextTriggers, 'fireAt'), ...sortBy(laterTriggers, 'fireAt')];
+  return uniqBy(triggers, 'id').slice(0, maxCount);
+}

@@ -1,0 +1,97 @@
+/** These functions must run inside `enqueueSchedulerTask`. */
+import difference from 'lodash-es/difference';
+import union from 'lodash-es/union';
+import type { Adapters } from '../../adapters/Adapters';
+import { listEnabledReminders, updateReminder } from '../../database/repositories/reminders';
+import {
+  MAX_TRIGGER_COUNT,
+  parseTriggerId,
+  planTriggers,
+  type PlannedTrigger,
+} from '../../domain/triggerPlan';
+import { buildNotificationContent, configureNotifications } from './notificationContent';
+import { TEST_NOTIFICATION_ID } from './testNotification';
+
+/** Cancels every trigger of a reminder, its snooze and its displayed notifications. */
+export async function cancelReminderNotifications(
+  { notifications }: Adapters,
+  reminderId: string,
+): Promise<void> {
+  const notificationIds = union(
+    await notifications.listTriggerIds(),
+    await notifications.listDisplayedIds(),
+  );
+  for (const notificationId of notificationIds) {
+    if (parseTriggerId(notificationId).reminderId === reminderId) {
+      await notifications.cancel(notificationId);
+    }
+  }
+}
+
+/** Returns the triggers that the scheduler rejected. One failure does not stop the others. */
+async function scheduleTriggers(
+  adapters: Adapters,
+  triggers: PlannedTrigger[],
+): Promise<PlannedTrigger[]> {
+  if (triggers.length === 0) {
+    return [];
+  }
+  const context = await configureNotifications(adapters);
+  const failedTriggers = [];
+  for (const trigger of triggers) {
+    const { title, ...details } = buildNotificationContent(trigger.reminder, context);
+    try {
+      await adapters.notifications.schedule(
+        trigger.id,
+        title,
+        trigger.fireAt,
+        trigger.repeat,
+        details,
+      );
+    } catch (error) {
+      adapters.logger.logError(error);
+      failedTriggers.push(trigger);
+    }
+  }
+  return failedTriggers;
+}
+
+/**
+ * Makes the scheduler hold exactly the planned triggers, and returns those that it rejected.
+ * Scope "all" also re-creates the listed ones, whose alarm may be lost or whose text may be stale.
+ */
+export async function syncTriggers(
+  adapters: Adapters,
+  scope: 'all' | 'missing',
+): Promise<PlannedTrigger[]> {
+  const { clock, database, notifications } = adapters;
+  const listedIds = await notifications.listTriggerIds();
+  const now = clock.getCurrentTime();
+  const pendingSince = now - notifications.maxDeliveryDelayMs;
+  const reminders = await listEnabledReminders(database, pendingSince);
+
+  function isPendingDelivery(triggerId: string): boolean {
+    const { reminderId, fireAt } = parseTriggerId(triggerId);
+    return fireAt > pendingSince && fireAt <= now && reminders.some(({ id }) => id === reminderId);
+  }
+
+  const retainedIds = listedIds.filter(id => id === TEST_NOTIFICATION_ID || isPendingDelivery(id));
+  const plan = planTriggers(reminders, now, Math.max(0, MAX_TRIGGER_COUNT - retainedIds.length));
+  const plannedIds = plan.map(trigger => trigger.id);
+  for (const orphanId of difference(listedIds, retainedIds, plannedIds)) {
+    await notifications.cancelTrigger(orphanId);
+  }
+
+  const failedTriggers = await scheduleTriggers(
+    adapters,
+    scope === 'all' ? plan : plan.filter(trigger => !listedIds.includes(trigger.id)),
+  );
+  const heldTriggers = difference(plan, failedTriggers);
+  for (const reminder of reminders) {
+    const notificationId = heldTriggers.find(trigger => trigger.reminder === reminder)?.id ?? null;
+    if (notificationId !== reminder.notificationId) {
+      await updateReminder(database, reminder.id, { notificationId });
+    }
+  }
+  return failedTriggers;
+}

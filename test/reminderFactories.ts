@@ -1,0 +1,34 @@
+import { upsertReminder } from '../src/database/repositories/reminders';
+import { toLocalDate } from '../src/domain/bills';
+import { HOUR_MS } from '../src/domain/localTime';
+import { toMinorUnits } from '../src/domain/money';
+import { buildReminder } from '../src/domain/reminders';
+import { reconcileReminders } from '../src/services/reminders/reconcileReminders';
+import { createId } from '../src/utils/createId';
+
+/** Allows notifications, then inserts and schedules a reminder; by default once, an hour from now. */
+export async function createReminder(adapters, fields = {}) {
+  const fireAt = adapters.clock.getCurrentTime() + HOUR_MS;
+  const reminder = buildReminder({ id: createId(), title: 'Dentist', fireAt, ...fields });
+  adapters.notifications.status.permission = 'granted';
+  await upsertReminder(adapters.database, reminder);
+  await reconcileReminders(adapters);
+  return reminder;
+}
+
+/** Inserts a reminder with a bill; by default the monthly "Rent" of 1,500,000, set up today. */
+export function createBillReminder(adapters, { bill, ...fields } = {}) {
+  return createReminder(adapters, {
+    title: 'Rent',
+    repeat: 'monthly',
+    ...fields,
+    bill: {
+      amount: toMinorUnits(1_500_000),
+      categoryId: null,
+      walletId: null,
+      startDate: toLocalDate(adapters.clock.getCurrentTime()),
+      carriedDates: [],
+      ...bill,
+    },
+  });
+}
