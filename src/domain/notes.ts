@@ -1,5 +1,6 @@
 import type { NoteContent, NoteSummary } from '../types/note';
 import { formatLines, formatMarkedLine, hasText, splitLines } from './checklist';
+import { MAX_TRANSACTION_NOTE_LENGTH } from './limits';
 import { DAY_MS } from './localTime';
 import { countCharacters, truncateText } from './text';
 
@@ -90,6 +91,14 @@ export function formatSharedNote(
     .map(part => part.trim())
     .filter(Boolean)
     .join('\n\n');
+}
+
+/** Describes an expense by the title of its checklist, or else by the items in `itemIds`. */
+export function getExpenseNote({ title, items }: NoteContent, itemIds: string[]): string {
+  const itemTexts = items
+    .filter(item => itemIds.includes(item.id) && hasText(item))
+    .map(item => item.text.trim());
+  return truncateText(title.trim() || itemTexts.join(', '), MAX_TRANSACTION_NOTE_LENGTH);
 }
 
 /** Returns the days until a deleted note is purged. An overdue note waits for the next launch. */

@@ -1,0 +1,101 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GroupedRow } from '../../../components/lists/GroupedRow';
+import { Checkbox } from '../../../components/ui/Checkbox';
+import { IconButton } from '../../../components/ui/IconButton';
+import { hasPrice, hasText } from '../../../domain/checklist';
+import { createThemedStyles, fonts, sizes, spacing } from '../../../theme';
+import type { ChecklistItem } from '../../../types/note';
+import type { ChecklistActions } from '../hooks/useChecklistEditing';
+import { ChecklistInput } from './ChecklistInput';
+import { PriceButton } from './PriceButton';
+
+const MIN_INPUT_WIDTH = 88;
+
+interface ChecklistRowProps {
+  item: ChecklistItem;
+  isFirst: boolean;
+  isLast: boolean;
+  /** True for the row that was focused last. */
+  isActive: boolean;
+  /** True when any item of the checklist has a price. */
+  isPricedList: boolean;
+  caretIndex: number | null;
+  actions: ChecklistActions;
+  onActivate(itemId: string): void;
+  onEditPrice(item: ChecklistItem): void;
+}
+
+function ChecklistRowContent({
+  item,
+  isFirst,
+  isLast,
+  isActive,
+  isPricedList,
+  caretIndex,
+  actions,
+  onActivate,
+  onEditPrice,
+}: ChecklistRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = item.text.trim() || t('notes.item');
+  const canEditPrice = hasPrice(item) || (hasText(item) && (isActive || isPricedList));
+
+  return (
+    <GroupedRow isFirst={isFirst} isLast={isLast}>
+      <View style={styles.row}>
+        <Checkbox
+          label={name}
+          isChecked={item.done}
+          onChange={done => actions.setDone(item.id, done)}
+        />
+        <View style={styles.fields}>
+          <ChecklistInput
+            ref={input => {
+              actions.registerInput(item.id, input);
+            }}
+            label={t('notes.item')}
+            placeholder={t('notes.item')}
+            value={item.text}
+            selection={caretIndex === null ? undefined : { start: caretIndex, end: caretIndex }}
+            onChangeText={text => actions.setText(item.id, text)}
+            onEmptyBackspace={() => actions.removeItem(item.id)}
+            onFocus={() => onActivate(item.id)}
+            style={[styles.input, item.done && styles.tickedInput]}
+          />
+          {canEditPrice && (
+            <PriceButton item={item} name={name} onPress={() => onEditPrice(item)} />
+          )}
+        </View>
+        {isActive && (
+          <IconButton
+            icon="close"
+            color="textSubtle"
+            label={t('notes.removeItem', { name })}
+            onPress={() => actions.removeItem(item.id)}
+          />
+        )}
+      </View>
+    </GroupedRow>
+  );
+}
+
+export const ChecklistRow = memo(ChecklistRowContent);
+
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start', padding: spacing.xs },
+  // A price that leaves the text less than its minimum width moves to its own line.
+  fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
+  input: {
+    flexGrow: 1,
+    flexBasis: MIN_INPUT_WIDTH,
+    minHeight: sizes.touchTarget,
+    paddingTop: 11,
+    paddingBottom: 11,
+    paddingHorizontal: spacing.xs,
+    fontFamily: fonts.regular,
+  },
+  tickedInput: { color: colors.textSubtle, textDecorationLine: 'line-through' },
+}));

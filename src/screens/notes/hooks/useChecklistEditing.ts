@@ -1,0 +1,131 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { showWarningToast } from '../../../components/modals/toasts';
+import {
+  createItem,
+  hasLineBreak,
+  setItemDone,
+  splitItem,
+  type ItemCaret,
+} from '../../../domain/checklist';
+import { MAX_CHECKLIST_ITEM_COUNT } from '../../../domain/notes';
+import type { ChecklistItem } from '../../../types/note';
+import type { NoteDraft } from '../NoteDraft';
+
+export interface ChecklistActions {
+  registerInput(itemId: string, input: TextInput | null): void;
+  /** Focuses the first unticked item, which it adds if there is none. */
+  focusFirstItem(): void;
+  addItem(): void;
+  /** A line break in `text` starts a new item. */
+  setText(itemId: string, text: string): void;
+  setDone(itemId: string, done: boolean): void;
+  setPrice(itemId: string, price: number | null): void;
+  removeItem(itemId: string): void;
+  untickAll(): void;
+}
+
+interface ChecklistEditing {
+  /** Stable, so that rows can be memoised. */
+  actions: ChecklistActions;
+  /** Set for the one render in which an edit moves the caret. */
+  caret: ItemCaret | null;
+}
+
+function getInitialCaret([firstItem, ...otherItems]: ChecklistItem[]): ItemCaret | null {
+  return firstItem?.text === '' && otherItems.length === 0
+    ? { itemId: firstItem.id, index: 0 }
+    : null;
+}
+
+/** Returns the row above `item` in its section, or else the row below it. */
+function findAdjacentItem(items: ChecklistItem[], item: ChecklistItem): ChecklistItem | undefined {
+  const sectionItems = items.filter(({ done }) => done === item.done);
+  const index = sectionItems.indexOf(item);
+  return sectionItems[index - 1] ?? sectionItems[index + 1];
+}
+
+/** Edits the items of `draft`, and moves the keyboard focus with each edit. */
+export function useChecklistEditing(draft: NoteDraft): ChecklistEditing {
+  const { t } = useTranslation();
+  const [inputs] = useState(() => new Map<string, TextInput | null>());
+  const [caret, setCaret] = useState(() => getInitialCaret(draft.getState().content.items));
+
+  useEffect(() => {
+    if (caret) {
+      inputs.get(caret.itemId)?.focus();
+      setCaret(null);
+    }
+  }, [inputs, caret]);
+
+  const actions = useMemo((): ChecklistActions => {
+    const getItems = (): ChecklistItem[] => draft.getState().content.items;
+    const findItem = (itemId: string): ChecklistItem | undefined =>
+      getItems().find(item => item.id === itemId);
+
+    function setItems(items: ChecklistItem[], nextCaret?: ItemCaret): void {
+      if (items.length > MAX_CHECKLIST_ITEM_COUNT) {
+        showWarningToast(t('notes.tooManyItems', { maximum: MAX_CHECKLIST_ITEM_COUNT }));
+        return;
+      }
+      draft.setContent({ ...draft.getState().content, items });
+      if (nextCaret) {
+        setCaret(nextCaret);
+      }
+    }
+
+    function replaceItem(
+      itemId: string,
+      getReplacement: (item: ChecklistItem) => ChecklistItem | ChecklistItem[],
+      nextCaret?: ItemCaret,
+    ): void {
+      setItems(
+        getItems().flatMap(item => (item.id === itemId ? getReplacement(item) : item)),
+        nextCaret,
+      );
+    }
+
+    function focusItem({ id, text }: ChecklistItem): void {
+      inputs.get(id)?.focus();
+      setCaret({ itemId: id, index: text.length });
+    }
+
+    function addItem(): void {
+      const item = createItem();
+      setItems([...getItems(), item], { itemId: item.id, index: 0 });
+    }
+
+    return {
+      registerInput: (itemId, input) => inputs.set(itemId, input),
+      focusFirstItem() {
+        const item = getItems().find(({ done }) => !done);
+        return item ? focusItem(item) : addItem();
+      },
+      addItem,
+      setText(itemId, text) {
+        const editedItem = findItem(itemId);
+        if (editedItem && hasLineBreak(text)) {
+          const split = splitItem(editedItem, text);
+          replaceItem(itemId, () => split.items, split.caret);
+        } else {
+          replaceItem(itemId, item => ({ ...item, text }));
+        }
+      },
+      setDone: (itemId, done) => replaceItem(itemId, item => setItemDone(item, done)),
+      setPrice: (itemId, price) => replaceItem(itemId, item => ({ ...item, price })),
+      removeItem(itemId) {
+        const item = findItem(itemId);
+        const adjacentItem = item && findAdjacentItem(getItems(), item);
+        if (adjacentItem && inputs.get(itemId)?.isFocused()) {
+          // Unmounting the focused input closes the keyboard, so the focus moves first.
+          focusItem(adjacentItem);
+        }
+        replaceItem(itemId, () => []);
+      },
+      untickAll: () => setItems(getItems().map(item => setItemDone(item, false))),
+    };
+  }, [draft, inputs, t]);
+
+  return { actions, caret };
+}

@@ -1,0 +1,60 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { hasPrice } from '../../../domain/checklist';
+import { useAppDispatch } from '../../../state/hooks';
+import type { AppDispatch } from '../../../state/store';
+import type { Note, NoteContent } from '../../../types/note';
+import { createNoteDraft } from '../createNoteDraft';
+import type { NoteDraft, NoteDraftState } from '../NoteDraft';
+import { useLeaveListener } from './useLeaveListener';
+
+/** The draft of each mounted editor, by the store that it writes to. */
+const openDraftsByStore = new WeakMap<AppDispatch, NoteDraft[]>();
+
+/**
+ * Returns the draft of `note`, or of a new note. A notification can open a note that is already
+ * open; the two editors then share one draft, so that neither overwrites the other.
+ */
+export function useNoteDraft(note: Note | null, initialContent: NoteContent): NoteDraft {
+  const dispatch = useAppDispatch();
+  const [draft] = useState(
+    () =>
+      openDraftsByStore
+        .get(dispatch)
+        ?.find(({ id, getState }) => id === note?.id && getState().saveStatus !== 'deleted') ??
+      createNoteDraft(dispatch, note, initialContent),
+  );
+
+  useEffect(() => {
+    const openDrafts = openDraftsByStore.get(dispatch) ?? [];
+    openDraftsByStore.set(dispatch, openDrafts);
+    openDrafts.push(draft);
+    return () => {
+      openDrafts.splice(openDrafts.indexOf(draft), 1);
+    };
+  }, [dispatch, draft]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const { content, saveStatus } = draft.getState();
+      if (saveStatus === 'pending') {
+        draft.scheduleSave();
+      }
+      if (content.items.some(hasPrice)) {
+        draft.refreshExpensedItems();
+      }
+    }, [draft]),
+  );
+
+  useLeaveListener(draft.flushChanges);
+
+  return draft;
+}
+
+/** Selects part of a draft. `selector` must return a primitive or a reference that the state holds. */
+export function useDraftSelector<Value>(
+  draft: NoteDraft,
+  selector: (state: NoteDraftState) => Value,
+): Value {
+  return useSyncExternalStore(draft.subscribe, () => selector(draft.getState()));
+}
