@@ -1,10 +1,10 @@
 import type { SqlExecutor } from '../../adapters/database';
-import { parseAmount } from '../../domain/money';
-import { splitSearchTerms } from '../../domain/text';
+import { DAY_MS } from '../../domain/localTime';
 import type { LocalRange, TransactionFilter, TransactionSummary } from '../../types/transaction';
-import { joinConditions, selectRow, type SqlFragment } from '../sql';
+import { selectRow } from '../sql';
+import { buildFilterCondition } from './historyFilter';
 
-/** The sort key of the last row of the previous page. */
+/** The sort key of a row. */
 export type HistoryCursor = Pick<TransactionSummary, 'localOccurredAt' | 'id'>;
 
 export interface PeriodTotals {
@@ -12,60 +12,51 @@ export interface PeriodTotals {
   expense: number;
 }
 
-function buildTermCondition(term: string): SqlFragment {
-  return {
-    sql: `instr(t.searchText, ?) > 0 OR t.amount = ?
-      OR t.categoryId IN (SELECT id FROM categories WHERE instr(searchText, ?) > 0)`,
-    parameters: [term, parseAmount(term), term],
-  };
+export interface FilterTotals extends PeriodTotals {
+  transfer: number;
+  transactionCount: number;
 }
 
-function buildFilterConditions(filter: TransactionFilter): SqlFragment[] {
-  const { searchQuery = '', range, type, walletId, categoryId } = filter;
-  const conditions = splitSearchTerms(searchQuery).map(buildTermCondition);
-  if (range) {
-    conditions.push({
-      sql: 't.localOccurredAt >= ? AND t.localOccurredAt < ?',
-      parameters: [range.start, range.end],
-    });
-  }
-  if (type) {
-    conditions.push({ sql: 't.type = ?', parameters: [type] });
-  }
-  if (walletId) {
-    conditions.push({ sql: '? IN (t.walletId, t.toWalletId)', parameters: [walletId] });
-  }
-  if (categoryId) {
-    conditions.push({ sql: 't.categoryId = ?', parameters: [categoryId] });
-  }
-  return conditions;
-}
+/** Income minus expense, by the local timestamp at which a day starts. */
+export type DayTotals = Record<number, number>;
 
-/** Lists up to `pageSize` transactions after `cursor`, newest first. */
+// With a type filter the planner prefers transactionsByPeriod, which needs a table lookup per row.
+const TRANSACTIONS_BY_TIME = 'transactions t INDEXED BY transactionsByTime';
+
+/** A cursor splits the rows in two, and its own row belongs to the newer part. */
+const DIRECTIONS = {
+  older: { comparison: '<', order: 'DESC' },
+  newer: { comparison: '>=', order: 'ASC' },
+};
+
+export type PageDirection = keyof typeof DIRECTIONS;
+
+/** Lists up to `pageSize` transactions on one side of `cursor`, nearest first. */
 export function listTransactionPage(
   executor: SqlExecutor,
   filter: TransactionFilter,
   cursor: HistoryCursor | null,
   pageSize: number,
+  direction: PageDirection = 'older',
 ): Promise<TransactionSummary[]> {
-  const conditions = buildFilterConditions(filter);
-  if (cursor) {
-    conditions.push({
-      sql: '(t.localOccurredAt, t.id) < (?, ?)',
+  const { comparison, order } = DIRECTIONS[direction];
+  const where = buildFilterCondition(
+    filter,
+    cursor && {
+      sql: `(t.localOccurredAt, t.id) ${comparison} (?, ?)`,
       parameters: [cursor.localOccurredAt, cursor.id],
-    });
-  }
-  const where = joinConditions(conditions);
+    },
+  );
   return executor.execute(
     `SELECT t.id, t.type, t.amount, t.localOccurredAt, t.occurredAt, t.note,
        wallet.name AS walletName, toWallet.name AS toWalletName,
        category.name AS categoryName, category.color AS categoryColor, category.icon AS categoryIcon
-     FROM transactions t
+     FROM ${TRANSACTIONS_BY_TIME}
      LEFT JOIN wallets wallet ON wallet.id = t.walletId
      LEFT JOIN wallets toWallet ON toWallet.id = t.toWalletId
      LEFT JOIN categories category ON category.id = t.categoryId
      WHERE ${where.sql}
-     ORDER BY t.localOccurredAt DESC, t.id DESC LIMIT ?`,
+     ORDER BY t.localOccurredAt ${order}, t.id ${order} LIMIT ?`,
     [...where.parameters, pageSize],
   );
 }
@@ -79,4 +70,39 @@ export function getPeriodTotals(executor: SqlExecutor, range: LocalRange): Promi
      WHERE type IN ('income', 'expense') AND localOccurredAt >= ? AND localOccurredAt < ?`,
     [range.start, range.end],
   );
+}
+
+export function getFilterTotals(
+  executor: SqlExecutor,
+  filter: TransactionFilter,
+): Promise<FilterTotals> {
+  const where = buildFilterCondition(filter);
+  return selectRow(
+    executor,
+    `SELECT coalesce(sum(amount) FILTER (WHERE type = 'income'), 0) AS income,
+       coalesce(sum(amount) FILTER (WHERE type = 'expense'), 0) AS expense,
+       coalesce(sum(amount) FILTER (WHERE type = 'transfer'), 0) AS transfer,
+       count(*) AS transactionCount
+     FROM ${TRANSACTIONS_BY_TIME} WHERE ${where.sql}`,
+    where.parameters,
+  );
+}
+
+/** Totals the matches of `filter` on each whole day of `dayRange`. A day with only transfers has no total. */
+export async function getDayTotals(
+  executor: SqlExecutor,
+  filter: TransactionFilter,
+  dayRange: LocalRange,
+): Promise<DayTotals> {
+  const where = buildFilterCondition(filter, {
+    sql: "t.localOccurredAt >= ? AND t.localOccurredAt < ? AND t.type <> 'transfer'",
+    parameters: [dayRange.start, dayRange.end],
+  });
+  const rows = await executor.execute<{ dayIndex: number; net: number }>(
+    `SELECT CAST((localOccurredAt - ?) / ${DAY_MS} AS INTEGER) AS dayIndex,
+       sum(iif(type = 'income', amount, -amount)) AS net
+     FROM ${TRANSACTIONS_BY_TIME} WHERE ${where.sql} GROUP BY dayIndex`,
+    [dayRange.start, ...where.parameters],
+  );
+  return Object.fromEntries(rows.map(row => [dayRange.start + row.dayIndex * DAY_MS, row.net]));
 }

@@ -49,7 +49,9 @@ export const walletSchema: string[] = [
   `CREATE INDEX transactionsByDestination ON transactions (toWalletId, amount)
     WHERE toWalletId IS NOT NULL`,
   'CREATE INDEX transactionsByPeriod ON transactions (type, localOccurredAt, categoryId, amount)',
-  'CREATE INDEX transactionsByTime ON transactions (localOccurredAt, id, searchText)',
+  // Covers every history filter, so that one with few matches never reads the table row by row.
+  `CREATE INDEX transactionsByTime ON transactions
+    (localOccurredAt, id, type, amount, walletId, toWalletId, categoryId, searchText)`,
   `CREATE UNIQUE INDEX transactionsByTransfer ON transactions (feeForTransferId)
     WHERE feeForTransferId IS NOT NULL`,
   `CREATE UNIQUE INDEX transactionsByBill ON transactions (billReminderId, billDueDate)

@@ -1,1 +1,18 @@
-export const history = {};
+export const history = {
+  title: 'Transactions',
+  search: 'Search notes, categories, amounts',
+  export: 'Export these transactions',
+  entries: 'Entries',
+  filters: { range: 'Period', type: 'Type', walletId: 'Wallet', categoryId: 'Category' },
+  removeFilter: 'Remove filter: {{value}}',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  wholeYear: 'All of {{year}}',
+  dateRange: 'Or pick your own dates',
+  firstDay: 'From {{date}}',
+  lastDay: 'To {{date}}',
+  applyDateRange: 'Show these dates',
+  noResultsTitle: 'No matching transactions',
+  noResultsMessage: 'Try another word or amount, or remove a filter.',
+  clearFilters: 'Show all transactions',
+};

@@ -1,3 +1,20 @@
 import type * as en from '../en';
 
-export const history: typeof en.history = {};
+export const history: typeof en.history = {
+  title: 'Transaksi',
+  search: 'Cari catatan, kategori, nominal',
+  export: 'Ekspor transaksi ini',
+  entries: 'Transaksi',
+  filters: { range: 'Periode', type: 'Jenis', walletId: 'Dompet', categoryId: 'Kategori' },
+  removeFilter: 'Hapus filter: {{value}}',
+  previousYear: 'Tahun sebelumnya',
+  nextYear: 'Tahun berikutnya',
+  wholeYear: 'Sepanjang {{year}}',
+  dateRange: 'Atau pilih tanggal sendiri',
+  firstDay: 'Dari {{date}}',
+  lastDay: 'Sampai {{date}}',
+  applyDateRange: 'Tampilkan tanggal ini',
+  noResultsTitle: 'Tidak ada transaksi yang cocok',
+  noResultsMessage: 'Coba kata atau nominal lain, atau hapus salah satu filter.',
+  clearFilters: 'Lihat semua transaksi',
+};
