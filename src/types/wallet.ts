@@ -17,4 +17,6 @@ export interface Wallet extends WalletInput {
 
 export interface WalletWithBalance extends Wallet {
   balance: number;
+  /** An incoming transfer counts. */
+  hasTransactions: boolean;
 }

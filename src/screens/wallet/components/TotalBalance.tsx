@@ -13,7 +13,7 @@ import { updateDisplay } from '../../../state/slices/displaySlice';
 import { COMPACT_FONT_SCALE, sizes, spacing, typography } from '../../../theme';
 
 /** The sum of all wallets, archived ones included, with the button that hides amounts. */
-export function TotalBalance(): ReactElement {
+export function TotalBalance({ align = 'left' }: { align?: 'left' | 'center' }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatMoney } = useFormatter();
@@ -26,7 +26,7 @@ export function TotalBalance(): ReactElement {
       <Touchable
         label={t(areAmountsHidden ? 'wallet.showAmounts' : 'wallet.hideAmounts')}
         onPress={() => dispatch(updateDisplay({ areAmountsHidden: !areAmountsHidden }))}
-        style={styles.toggle}
+        style={[styles.toggle, align === 'center' && styles.centeredToggle]}
       >
         <Text
           variant="label"
@@ -47,6 +47,7 @@ export function TotalBalance(): ReactElement {
           <FittedAmount
             variant="hero"
             color="onHeader"
+            align={align}
             aria-label={`${t('wallet.totalBalance')}, ${totalText}`}
           >
             {totalText}
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.xl,
   },
+  centeredToggle: { alignSelf: 'center' },
   amount: { minHeight: typography.hero.lineHeight },
 });
