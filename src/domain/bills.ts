@@ -1,10 +1,14 @@
 /** Due dates are local dates as YYYY-MM-DD, so they do not change with the time zone. */
 import difference from 'lodash-es/difference';
+import max from 'lodash-es/max';
 import range from 'lodash-es/range';
 import union from 'lodash-es/union';
-import type { Bill, ReminderSchedule } from '../types/reminder';
+import type { Bill, BillReminder, Reminder, ReminderSchedule } from '../types/reminder';
 import { getDayRange, toLocalTimestamp } from './localTime';
 import { addPeriods, countPeriods, type Period } from './recurrence';
+
+/** Days before its due date from which the Wallet overview lists a bill. */
+export const BILL_NOTICE_DAYS = 7;
 
 export type BillTerm = Pick<Bill, 'startDate' | 'carriedDates'>;
 
@@ -20,6 +24,10 @@ export interface DateMove {
 export interface RescheduledBill extends BillTerm {
   /** Payments and skips that follow their occurrence to another date. */
   moves: DateMove[];
+}
+
+export function hasBill(reminder: Reminder): reminder is BillReminder {
+  return reminder.bill !== null;
 }
 
 export function toLocalDate(instant: number, utcOffsetMinutes?: number): string {
@@ -72,28 +80,37 @@ export function listDueDates(schedule: BillSchedule, lastDate: string): string[]
     .sort();
 }
 
+/** Returns a term that starts at `startDate` and also includes each of `retainedDates`. */
+function createTerm(
+  schedule: ReminderSchedule,
+  startDate: string,
+  retainedDates: string[],
+): BillTerm {
+  const bill = { startDate, carriedDates: [] };
+  const seriesDates = listDueDates({ ...schedule, bill }, max(retainedDates) ?? startDate);
+  return { startDate, carriedDates: difference(retainedDates, seriesDates) };
+}
+
 /** Moves every occurrence, with its payment or skip, to the nearest date of the new series. */
 function shiftSeries(
   previous: BillSchedule,
   next: ReminderSchedule,
   period: Period,
-  settledDates: string[],
-  overdueDates: string[],
+  retainedDates: string[],
 ): RescheduledBill {
   const indexOffset = getNearestIndex(next, period, getAnchorDate(previous));
-  const getIndex = (date: string): number => getNearestIndex(previous, period, date);
-  const isInSeries = (date: string): boolean =>
-    !previous.bill.carriedDates.includes(date) &&
-    getDateAtIndex(previous, period, getIndex(date)) === date;
-  const hasCounterpart = (date: string): boolean =>
-    isInSeries(date) && getIndex(date) + indexOffset >= 0;
+
+  function shiftDate(date: string): string {
+    const index = getNearestIndex(previous, period, date);
+    const hasCounterpart =
+      getDateAtIndex(previous, period, index) === date && index + indexOffset >= 0;
+    return hasCounterpart ? getDateAtIndex(next, period, index + indexOffset) : date;
+  }
+
+  const startDate = getDateAtIndex(next, period, getFirstDueIndex(previous, period) + indexOffset);
   return {
-    startDate: getDateAtIndex(next, period, getFirstDueIndex(previous, period) + indexOffset),
-    carriedDates: [...settledDates, ...overdueDates].filter(date => !hasCounterpart(date)),
-    moves: settledDates.filter(hasCounterpart).map(fromDate => ({
-      fromDate,
-      toDate: getDateAtIndex(next, period, getIndex(fromDate) + indexOffset),
-    })),
+    ...createTerm(next, startDate, retainedDates.map(shiftDate)),
+    moves: retainedDates.map(date => ({ fromDate: date, toDate: shiftDate(date) })),
   };
 }
 
@@ -104,23 +121,21 @@ export function rescheduleBill(
   settledDates: string[],
   now: number,
 ): RescheduledBill {
-  const today = toLocalDate(now);
   const { startDate, carriedDates } = previous.bill;
-  const move = { fromDate: getAnchorDate(previous), toDate: getAnchorDate(next) };
-  const overdueDates = difference(listDueDates(previous, today), [today], settledDates);
-
-  if (previous.repeat !== next.repeat) {
-    return { startDate: today, carriedDates: [...settledDates, ...overdueDates], moves: [] };
-  }
-  if (move.fromDate === move.toDate) {
+  const anchorMove = { fromDate: getAnchorDate(previous), toDate: getAnchorDate(next) };
+  const isSameRepeat = previous.repeat === next.repeat;
+  if (isSameRepeat && anchorMove.fromDate === anchorMove.toDate) {
     return { startDate, carriedDates, moves: [] };
+  }
+
+  const today = toLocalDate(now);
+  const retainedDates = union(settledDates, difference(listDueDates(previous, today), [today]));
+  if (!isSameRepeat || retainedDates.length === 0) {
+    return { ...createTerm(next, today, retainedDates), moves: [] };
   }
   if (next.repeat === 'none') {
     // A new date on an elapsed one-time bill is a new occurrence, which its old payment does not settle.
-    return { startDate, carriedDates, moves: previous.fireAt > now ? [move] : [] };
+    return { startDate, carriedDates, moves: previous.fireAt > now ? [anchorMove] : [] };
   }
-  if (settledDates.length === 0 && overdueDates.length === 0) {
-    return { startDate: today, carriedDates, moves: [] };
-  }
-  return shiftSeries(previous, next, next.repeat, settledDates, overdueDates);
+  return shiftSeries(previous, next, next.repeat, retainedDates);
 }

@@ -1,5 +1,24 @@
 import type { Reminder } from '../types/reminder';
-import { getUtcOffsetMinutes } from './localTime';
+import {
+  DAY_MS,
+  getDayRange,
+  getUtcOffsetMinutes,
+  HOUR_MS,
+  MINUTE_MS,
+  toInstant,
+  toLocalTimestamp,
+} from './localTime';
+
+const EVENING_HOUR = 20;
+const MORNING_HOUR = 8;
+
+/** Leaves time to fill in the form before the default time passes. */
+const MIN_DEFAULT_LEAD_MS = 15 * MINUTE_MS;
+
+export interface QuickTime {
+  key: 'inOneHour' | 'tonight' | 'tomorrowMorning';
+  fireAt: number;
+}
 
 /** Completes a reminder; by default it is one-time, enabled and in the current time zone. */
 export function buildReminder(
@@ -16,4 +35,24 @@ export function buildReminder(
     bill: null,
     ...fields,
   };
+}
+
+export function truncateToMinute(instant: number): number {
+  return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
+}
+
+/** Returns the next whole local hour. */
+export function getDefaultFireTime(now: number): number {
+  return toInstant(Math.ceil(toLocalTimestamp(now + MIN_DEFAULT_LEAD_MS) / HOUR_MS) * HOUR_MS);
+}
+
+/** Returns the quick times that are still ahead. */
+export function listQuickTimes(now: number): QuickTime[] {
+  const today = getDayRange(toLocalTimestamp(now)).start;
+  const quickTimes: QuickTime[] = [
+    { key: 'inOneHour', fireAt: truncateToMinute(now) + HOUR_MS },
+    { key: 'tonight', fireAt: toInstant(today + EVENING_HOUR * HOUR_MS) },
+    { key: 'tomorrowMorning', fireAt: toInstant(today + DAY_MS + MORNING_HOUR * HOUR_MS) },
+  ];
+  return quickTimes.filter(({ fireAt }) => fireAt > now);
 }

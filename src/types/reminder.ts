@@ -40,6 +40,10 @@ export interface Reminder extends ReminderSchedule {
   bill: Bill | null;
 }
 
+export interface BillReminder extends Reminder {
+  bill: Bill;
+}
+
 /** What the editor submits. `fireAt` is the anchor in the current time zone. */
 export interface ReminderInput extends Pick<
   Reminder,

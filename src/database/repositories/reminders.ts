@@ -1,6 +1,7 @@
 import type { SqlExecutor, SqlValue } from '../../adapters/database';
+import { hasBill } from '../../domain/bills';
 import { getNotifyTime } from '../../domain/recurrence';
-import type { ListedReminder, Reminder } from '../../types/reminder';
+import type { BillReminder, ListedReminder, Reminder } from '../../types/reminder';
 import { selectRow, updateRow, upsertRow, type SqlRow } from '../sql';
 
 export const PAST_PAGE_SIZE = 50;
@@ -77,8 +78,9 @@ export function listEnabledReminders(executor: SqlExecutor, time: number): Promi
   return selectReminders(executor, `enabled AND ${IS_UPCOMING}`, [time]);
 }
 
-export function listBillReminders(executor: SqlExecutor): Promise<Reminder[]> {
-  return selectReminders(executor, 'billAmount IS NOT NULL');
+export async function listBillReminders(executor: SqlExecutor): Promise<BillReminder[]> {
+  const reminders = await selectReminders(executor, 'billAmount IS NOT NULL');
+  return reminders.filter(hasBill);
 }
 
 /** Returns the reminders that are not past, soonest first. */

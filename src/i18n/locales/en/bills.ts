@@ -9,8 +9,9 @@ export const bills = {
   skip: 'Skip',
   skipped: 'Bill skipped',
   alreadySettled: 'This bill is already paid or skipped.',
-  overdue: 'Overdue · {{date}}',
+  overdue: 'Overdue',
   moreDue: '+{{total}} more due',
   showAll: 'Show all ({{total}})',
+  readError: 'Couldn’t load your bills',
   showFewer: 'Show fewer',
 };

@@ -67,7 +67,7 @@ export const reminders = {
     testTitle: 'Notifications are working',
     testBody: 'Your reminders will look like this.',
   },
-  problems: {
+  restrictions: {
     permission: {
       title: 'Notifications are off',
       message: 'Allow notifications for Bekal, and the reminders waiting for them switch on.',

@@ -11,8 +11,9 @@ export const bills: typeof en.bills = {
   skip: 'Lewati',
   skipped: 'Tagihan dilewati',
   alreadySettled: 'Tagihan ini sudah lunas atau dilewati.',
-  overdue: 'Terlambat · {{date}}',
+  overdue: 'Terlambat',
   moreDue: '+{{total}} lagi',
   showAll: 'Semua ({{total}})',
+  readError: 'Tagihanmu gagal dimuat',
   showFewer: 'Ringkas',
 };

@@ -75,7 +75,7 @@ export const reminders: typeof en.reminders = {
     testTitle: 'Notifikasi berfungsi',
     testBody: 'Pengingatmu akan tampil seperti ini.',
   },
-  problems: {
+  restrictions: {
     permission: {
       title: 'Notifikasi nonaktif',
       message: 'Izinkan notifikasi untuk Bekal, dan pengingat yang menunggu akan aktif sendiri.',

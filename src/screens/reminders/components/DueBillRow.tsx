@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { WrapRow } from '../../../components/layout/WrapRow';
+import { ListRow } from '../../../components/lists/ListRow';
+import { showUndoToast } from '../../../components/modals/toasts';
+import { Badge } from '../../../components/ui/Badge';
+import { Chip } from '../../../components/ui/Chip';
+import { parseLocalDate } from '../../../domain/bills';
+import { PALETTE } from '../../../domain/palette';
+import { useFormatter } from '../../../i18n/FormatterContext';
+import { useSkipBillMutation, useUndoBillSkipMutation } from '../../../state/api/billsApi';
+import { spacing } from '../../../theme';
+import type { DueBill } from '../../../types/reminder';
+import { toBillPrefill } from '../billPrefill';
+import { useBillOptions } from '../hooks/useBillOptions';
+
+export function DueBillRow({ bill }: { bill: DueBill }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { today, formatMoney, formatRelativeDate, formatWeekdayDate } = useFormatter();
+  const [skipBill] = useSkipBillMutation();
+  const [undoBillSkip] = useUndoBillSkipMutation();
+  const category = useBillOptions().categoryOptions.find(({ value }) => value === bill.categoryId);
+  const dueDay = parseLocalDate(bill.dueDate);
+  const details = [
+    formatRelativeDate(dueDay, formatWeekdayDate),
+    bill.laterDueCount > 0 && t('bills.moreDue', { total: bill.laterDueCount }),
+  ];
+
+  async function handleSkip(): Promise<void> {
+    const { error } = await skipBill(bill);
+    if (!error) {
+      showUndoToast(t('bills.skipped'), () => undoBillSkip(bill));
+    }
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={category?.icon ?? 'receipt'}
+        iconTint={category?.iconTint ?? PALETTE.amber}
+        title={bill.title}
+        subtitle={details.filter(Boolean).join(' · ')}
+        amount={formatMoney(bill.amount)}
+      />
+      <WrapRow style={styles.footer}>
+        {dueDay < today && <Badge tone="danger" icon="alert-circle" label={t('bills.overdue')} />}
+        <WrapRow style={styles.actions}>
+          <Chip
+            label={t('bills.skip')}
+            accessibilityLabel={`${t('bills.skip')}, ${bill.title}`}
+            onPress={handleSkip}
+          />
+          <Chip
+            label={t('bills.markPaid')}
+            accessibilityLabel={`${t('bills.markPaid')}, ${bill.title}`}
+            icon="checkmark"
+            isSelected
+            onPress={() =>
+              navigation.navigate('TransactionEditor', { prefill: toBillPrefill(bill) })
+            }
+          />
+        </WrapRow>
+      </WrapRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    marginTop: -spacing.sm,
+    rowGap: 0,
+  },
+  // The vertical padding contains the chips' hit slop, which does not extend past a parent.
+  actions: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end', paddingVertical: spacing.xs },
+});
