@@ -130,5 +130,7 @@ test('one huge value', async ({ app, captureScreen }) => {
   await app.pressButton(/^Perawatan/);
   await app.enterText(app.t('budgets.limit'), '50000');
   await app.pressButton(app.t('budgets.save'));
+  await app.getByText(app.t('budgets.overBudget')).waitFor();
+  await app.screen.getByRole('alert').waitFor({ state: 'hidden' });
   await captureScreen('budgets-huge');
 });

@@ -9,7 +9,8 @@ export interface CategoryShare extends CategoryTotal {
 
 export const MAX_SHADE_LEVEL = 4;
 
-/** Half of it is a whole unit, so the middle axis label is exact at 0 decimals. */
+/** Leading digits of an axis maximum. Each is even, so the middle label is exact. */
+const AXIS_STEPS = [10, 12, 16, 20, 30, 40, 50, 60, 80, 100];
 const MIN_AXIS_MAXIMUM = toMinorUnits(10);
 
 /** Adds whole percentages that sum to 100. */
@@ -28,9 +29,10 @@ export function calculateChangePercent(amount: number, previousAmount: number): 
     : Big(amount).minus(previousAmount).times(100).div(previousAmount).round().toNumber();
 }
 
-/** Rounds up to one significant digit. */
 export function getAxisMaximum(largestAmount: number): number {
-  return Big(Math.max(largestAmount, MIN_AXIS_MAXIMUM)).prec(1, Big.roundUp).toNumber();
+  const scale = 10 ** (Big(Math.max(largestAmount, MIN_AXIS_MAXIMUM)).e - 1);
+  const candidates = AXIS_STEPS.map(step => step * scale);
+  return Math.min(...candidates.filter(candidate => candidate >= largestAmount));
 }
 
 /**

@@ -10,7 +10,7 @@ export const statistics = {
   thisMonth: 'Go to this month',
   emptyTitle: 'Nothing to chart yet',
   emptyMessage: 'Add income and expenses for {{month}} to see where your money goes.',
-  categoryTitle: { expense: 'Where it went', income: 'Where it came from' },
+  categoryTitle: { expense: 'Where it went', income: 'What came in' },
   total: { expense: 'Spent', income: 'Received' },
   categorySummary: {
     expense: 'Spent {{total}}. The largest share is {{category}}, at {{share}}.',

@@ -54,7 +54,9 @@ export function BudgetRow({ budget, onPress }: BudgetRowProps): ReactElement {
       <IconCircle icon={icon} tint={color} size={sizes.rowIcon - 2} />
       <View style={styles.body}>
         <JustifiedRow>
-          <Text variant="row">{name}</Text>
+          <Text variant="row" style={styles.name}>
+            {name}
+          </Text>
           <Text variant="label" weight="bold" color={TEXT_COLORS[level]} isNumeric>
             {percentText}
           </Text>
@@ -86,4 +88,5 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   body: { flex: 1, gap: 5 },
+  name: { flexGrow: 1, flexBasis: 120 },
 });

@@ -7,7 +7,7 @@ import { FittedAmount } from '../../../components/ui/FittedAmount';
 import { Text } from '../../../components/ui/Text';
 import type { CategoryShare } from '../../../domain/statistics';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
-import { COMPACT_FONT_SCALE, useTheme } from '../../../theme';
+import { COMPACT_FONT_SCALE, spacing, useTheme } from '../../../theme';
 import type { CategoryKind } from '../../../types/category';
 import { useReportFormatter } from '../hooks/useReportFormatter';
 
@@ -54,7 +54,7 @@ export function CategoryDoughnut({ kind, shares, onSelect }: CategoryDoughnutPro
         strokeWidth={2}
         strokeColor={colors.surface}
       />
-      <View style={[styles.center, { padding: radius - innerRadius + 2 }]}>
+      <View style={[styles.center, { padding: radius - innerRadius + spacing.sm }]}>
         <Text
           variant="caption"
           color="textSubtle"

@@ -42,7 +42,9 @@ export function CategoryRanking({ shares, onSelect }: CategoryRankingProps): Rea
             <IconCircle icon={icon} tint={color} size={28} isSolid />
             <View style={styles.body}>
               <JustifiedRow>
-                <Text variant="label">{name}</Text>
+                <Text variant="label" style={styles.name}>
+                  {name}
+                </Text>
                 <Text variant="label" weight="medium" color="textMuted" isNumeric>
                   {formatMoney(amount)}
                 </Text>
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   body: { flex: 1, marginLeft: 10 },
+  name: { flexGrow: 1, flexBasis: 84 },
   percent: { minWidth: 44 },
   toggle: { justifyContent: 'center' },
 });

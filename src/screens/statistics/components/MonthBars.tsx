@@ -17,7 +17,7 @@ export const BAR_SERIES = [
 ] as const;
 
 const PLOT_HEIGHT = 120;
-const AXIS_WIDTH = 40;
+const AXIS_WIDTH = 38;
 const BAR_GAP = 3;
 /** Keeps a small amount visible beside a huge one. */
 const MIN_BAR_HEIGHT = 3;
@@ -62,17 +62,17 @@ export function MonthBars({ months, selectedMonth, onSelect }: MonthBarsProps): 
         {plotWidth > 0 && (
           <BarChart
             data={bars}
-            width={plotWidth}
+            width={plotWidth - monthGap / 2}
             height={PLOT_HEIGHT}
             maxValue={PLOT_HEIGHT}
             noOfSections={axisLabels.length - 1}
             barWidth={barWidth}
             barBorderTopLeftRadius={5}
             barBorderTopRightRadius={5}
-            initialSpacing={monthGap / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelTexts={axisLabels}
-            yAxisLabelWidth={axisWidth}
+            yAxisLabelWidth={axisWidth + monthGap / 2}
             yAxisTextStyle={styles.axisLabel}
             yAxisThickness={0}
             xAxisColor={colors.border}

@@ -47,8 +47,9 @@ interface MonthComparisonProps {
 }
 
 export function MonthComparison({ kind, current, previous }: MonthComparisonProps): ReactElement {
-  const { formatMoney, formatShortRange } = useReportFormatter();
-  const changePercent = calculateChangePercent(current[kind], previous[kind]);
+  const { today, formatMoney, formatShortRange } = useReportFormatter();
+  const hasStarted = current.range.start <= today;
+  const changePercent = hasStarted ? calculateChangePercent(current[kind], previous[kind]) : null;
   const periods = [
     { totals: current, variant: 'title', color: 'text' },
     { totals: previous, variant: 'row', color: 'textMuted' },
