@@ -1,4 +1,5 @@
 import type { IconName } from './icon';
+import type { SplitRecord } from './split';
 
 export const TRANSACTION_TYPES = ['expense', 'income', 'transfer'] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
@@ -57,7 +58,8 @@ export interface TransactionFilter {
 export type ExpenseSource =
   | { kind: 'checklist'; noteId: string; itemIds: string[] }
   | { kind: 'bill'; reminderId: string; dueDate: string }
-  | { kind: 'merchant'; merchantKey: string };
+  | { kind: 'merchant'; merchantKey: string }
+  | { kind: 'split'; split: SplitRecord };
 
 /** Initial values that another screen hands to the transaction editor. */
 export interface TransactionPrefill {

@@ -1,3 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,24 +13,59 @@ export interface OverlayProps {
 }
 
 interface Overlay {
-  /** Makes the overlay inert during its exit animation. */
-  rootProps: { 'aria-hidden': boolean; pointerEvents: 'auto' | 'none' };
+  /** Makes the overlay inert during its exit animation and while another screen covers its own. */
+  rootProps: {
+    'aria-hidden': boolean;
+    isKeyboardDismissable: boolean;
+    pointerEvents: 'auto' | 'none';
+    style: ViewStyle;
+  };
   motionProps: { transition: { type: 'timing'; duration: number } };
   /** Height of the keyboard, or else of the bottom safe area. */
   bottomInset: number;
+}
+
+/** Like `useIsFocused`, but true outside a screen, as for an overlay inside another overlay. */
+function useIsOwnerFocused(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const removers = [
+        navigation?.addListener('focus', listener),
+        navigation?.addListener('blur', listener),
+      ];
+      return () => removers.forEach(removeListener => removeListener?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
 /** Behaviour that sheets and dialogs share. */
 export function useOverlay(isOpen: boolean): Overlay {
   const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
-  useCoverBackground(isOpen);
+  const keyboardHeight = useKeyboardState(state => (isOpen && state.isVisible ? state.height : 0));
+  // A notification or a deep link can push a screen under the overlay, which then waits with its input.
+  const isOwnerFocused = useIsOwnerFocused();
+  const isActive = isOpen && isOwnerFocused;
+  useCoverBackground(isActive);
+
   return {
-    rootProps: { 'aria-hidden': !isOpen, pointerEvents: isOpen ? 'auto' : 'none' },
+    rootProps: {
+      'aria-hidden': !isActive,
+      isKeyboardDismissable: isActive,
+      pointerEvents: isActive ? 'auto' : 'none',
+      style: isOpen && !isOwnerFocused ? styles.hidden : styles.visible,
+    },
     motionProps: {
       transition: { type: 'timing', duration: isMotionReduced ? 1 : ANIMATION_DURATION_MS },
     },
     bottomInset: Math.max(keyboardHeight, insets.bottom),
   };
 }
+
+const styles = StyleSheet.create({
+  visible: { ...StyleSheet.absoluteFill },
+  hidden: { ...StyleSheet.absoluteFill, opacity: 0 },
+});

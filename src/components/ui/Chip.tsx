@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import type { IconName } from '../../types/icon';
@@ -15,6 +15,8 @@ interface ChipProps {
   accessibilityLabel?: string;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  /** An avatar. */
+  leading?: ReactNode;
   icon?: IconName;
   iconTint?: string;
   trailingIcon?: IconName;
@@ -27,6 +29,7 @@ export function Chip({
   accessibilityLabel,
   role = 'button',
   isSelected = false,
+  leading,
   icon,
   iconTint,
   trailingIcon,
@@ -41,8 +44,14 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={HIT_SLOP}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[
+        styles.chip,
+        isSelected && styles.selected,
+        leading !== undefined && styles.withLeading,
+        style,
+      ]}
     >
+      {leading}
       {icon && <Icon name={icon} size={16} color={color} tint={iconTint} />}
       <Text
         variant="label"
@@ -73,5 +82,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer },
+  withLeading: { paddingLeft: 3 },
   label: { flexShrink: 1 },
 }));
