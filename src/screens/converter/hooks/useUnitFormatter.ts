@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { MINUS_SIGN } from '../../../domain/numberFormat';
+import { getUnit, type UnitId } from '../../../domain/units';
+import { useFormatter } from '../../../i18n/FormatterContext';
+
+const NO_RESULT = '—';
+
+interface UnitFormatter {
+  /** "Gram" or "Ons (100 g)" */
+  formatUnitName(unitId: UnitId): string;
+  /** "Gram (g)" or "Ons (100 g)" */
+  formatUnitLabel(unitId: UnitId): string;
+  /** "2,500" */
+  formatValue(decimalText: string | null): string;
+  /** "2,500 g" */
+  formatQuantity(decimalText: string | null, unitId: UnitId): string;
+}
+
+export function useUnitFormatter(): UnitFormatter {
+  const { t } = useTranslation();
+  const { formatDecimal } = useFormatter();
+  const getSymbol = (unitId: UnitId): string => t(`converter.units.${unitId}.symbol`);
+
+  function formatName(unitId: UnitId, defaultDetail?: string): string {
+    const name = t(`converter.units.${unitId}.name`);
+    const detail = getUnit(unitId).statedSize ?? defaultDetail;
+    return detail === undefined ? name : `${name} (${detail})`;
+  }
+
+  const formatValue = (decimalText: string | null): string =>
+    decimalText === null ? NO_RESULT : formatDecimal(decimalText).replace('-', MINUS_SIGN);
+
+  return {
+    formatUnitName: unitId => formatName(unitId),
+    formatUnitLabel: unitId => formatName(unitId, getSymbol(unitId)),
+    formatValue,
+    formatQuantity: (decimalText, unitId) =>
+      decimalText === null ? NO_RESULT : `${formatValue(decimalText)} ${getSymbol(unitId)}`,
+  };
+}
