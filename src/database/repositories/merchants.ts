@@ -11,3 +11,11 @@ export interface Merchant {
 export function upsertMerchant(executor: SqlExecutor, merchant: Merchant): Promise<void> {
   return upsertRow(executor, 'merchants', { ...merchant });
 }
+
+export async function findMerchant(executor: SqlExecutor, id: string): Promise<Merchant | null> {
+  const [merchant] = await executor.execute<Merchant>(
+    'SELECT id, categoryId, walletId FROM merchants WHERE id = ?',
+    [id],
+  );
+  return merchant ?? null;
+}

@@ -1,1 +1,69 @@
-export const scanner = {};
+export const scanner = {
+  hint: 'Point at a QR code or barcode',
+  close: 'Close scanner',
+  scanCode: 'Scan a code',
+  turnTorchOn: 'Turn on flashlight',
+  turnTorchOff: 'Turn off flashlight',
+  torchError: 'The flashlight isn’t available right now.',
+  settingsError: 'Couldn’t open settings. Find Bekal in your phone’s settings.',
+  camera: {
+    asking: {
+      title: 'Allow the camera to scan',
+      message: 'Bekal only uses it to read codes. Pictures never leave your phone.',
+    },
+    denied: {
+      title: 'The camera is off for Bekal',
+      message: 'Allow the camera to scan QR codes and barcodes. Pictures never leave your phone.',
+    },
+    missing: {
+      title: 'No camera found',
+      message: 'Scanning needs a back camera. Your other tools work without one.',
+    },
+    failed: {
+      title: 'The camera isn’t responding',
+      message: 'Close other apps that use the camera, then try again.',
+    },
+  },
+  qrCode: 'QR code',
+  kinds: {
+    link: 'Link',
+    wifi: 'Wi-Fi',
+    qris: 'QRIS',
+    uri: 'Other link',
+    text: 'Text',
+    product: 'Product code',
+  },
+  notices: {
+    qris: 'Bekal only records it. Pay with your bank or e-wallet app.',
+    uri: 'For your safety, Bekal only opens ordinary web links.',
+  },
+  saveAsNote: 'Save as note',
+  noteSaved: 'Saved to Notes',
+  link: {
+    open: 'Open link',
+    confirmTitle: 'Open this site?',
+    confirmMessage: 'Check the address, and continue only if you trust it.',
+    confirm: 'Open in browser',
+    unencrypted: 'This site isn’t secure. Don’t enter passwords or card numbers.',
+    openError: 'Couldn’t open the link. Check that you have a browser.',
+  },
+  wifi: {
+    password: 'Password',
+    noPassword: 'Not needed',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    copyPassword: 'Copy password',
+  },
+  history: {
+    title: 'Scan history',
+    emptyTitle: 'No scans yet',
+    emptyMessage: 'Codes you scan are kept here, so you can use them again.',
+    limit: 'Bekal keeps your last {{maximum}} scans.',
+    delete: 'Delete from history',
+    deleted: 'Scan deleted',
+    clear: 'Clear history',
+    clearTitle: 'Clear scan history?',
+    clearMessage: 'Every scan is deleted for good. Notes and expenses you saved from them stay.',
+    clearConfirm: 'Delete all scans',
+  },
+};

@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { useIsLocked } from '../../hooks/useIsLocked';
+import { CameraUnavailable } from './components/CameraUnavailable';
+import { ScanResultSheet } from './components/ScanResultSheet';
+import { ScanRow } from './components/ScanRow';
+import { Viewfinder } from './components/Viewfinder';
+import { useCameraAccess } from './hooks/useCameraAccess';
+import { useCodeDetection } from './hooks/useCodeDetection';
+import { useScanSelection } from './hooks/useScanSelection';
+
+export function ScannerScreen(): ReactElement {
+  const { lifecycle } = useAdapters();
+  const { status, hasTorch, retryAccess, reportError } = useCameraAccess();
+  const { selectedScan, selectScan, sheetProps } = useScanSelection();
+  const isFocused = useIsFocused();
+  const isForeground = useSyncExternalStore(lifecycle.subscribe, lifecycle.getState) === 'active';
+  const isLocked = useIsLocked();
+  const isCameraActive = isFocused && isForeground && !isLocked && !sheetProps.isOpen;
+  const handleDetect = useCodeDetection(isCameraActive, selectScan);
+
+  return (
+    <>
+      {status === 'checking' || status === 'ready' ? (
+        <Viewfinder
+          isReady={status === 'ready'}
+          isActive={isCameraActive}
+          hasTorch={hasTorch}
+          onDetect={handleDetect}
+          onError={reportError}
+        >
+          {selectedScan && !sheetProps.isOpen && (
+            <RowGroup>
+              <ScanRow scan={selectedScan} onPress={selectScan} />
+            </RowGroup>
+          )}
+        </Viewfinder>
+      ) : (
+        <CameraUnavailable status={status} onRetry={retryAccess} />
+      )}
+      {selectedScan && <ScanResultSheet {...sheetProps} scan={selectedScan} />}
+    </>
+  );
+}
