@@ -6,6 +6,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { PALETTE } from '../../domain/palette';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { RecentActivity } from './components/RecentActivity';
 import { ToolTile } from './components/ToolTile';
 
 export function ToolsScreen(): ReactElement {
@@ -24,6 +25,7 @@ export function ToolsScreen(): ReactElement {
           <ToolTile route="Converter" icon="swap-vertical" tint={PALETTE.cyan} />
           <ToolTile route="Scanner" icon="qr-code" tint={PALETTE.green} />
         </View>
+        <RecentActivity />
       </ScrollContent>
     </Screen>
   );

@@ -5,4 +5,8 @@ export const tools = {
     Converter: { title: 'Unit Converter', description: 'Length, weight, temperature, volume' },
     Scanner: { title: 'Scanner', description: 'QR codes and barcodes' },
   },
+  recent: 'Recent',
+  emptyTitle: 'Nothing recent yet',
+  emptyMessage: 'Your splits and scans show up here.',
+  splitBill: 'Split a bill',
 };

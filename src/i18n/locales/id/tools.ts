@@ -7,4 +7,8 @@ export const tools: typeof en.tools = {
     Converter: { title: 'Konversi Satuan', description: 'Panjang, berat, suhu, volume' },
     Scanner: { title: 'Pemindai', description: 'Kode QR dan barcode' },
   },
+  recent: 'Terbaru',
+  emptyTitle: 'Belum ada aktivitas',
+  emptyMessage: 'Patungan dan pindaianmu muncul di sini.',
+  splitBill: 'Mulai patungan',
 };

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showSuccessToast } from '../../../components/modals/toasts';
+import { createTextContent } from '../../../domain/notes';
 import { useTextActions } from '../../../hooks/useTextActions';
 import { useSaveNoteMutation } from '../../../state/api/notesApi';
 import { spacing } from '../../../theme';
@@ -34,7 +35,7 @@ export function ScanTextActions({
       : value;
 
   async function handleSaveNote(): Promise<void> {
-    const content = { title: name, body: readableText, isChecklist: false, items: [] };
+    const content = { ...createTextContent(readableText), title: name };
     const { error } = await saveNote({ id: noteId, content });
     if (!error) {
       showSuccessToast(t('scanner.noteSaved'));
