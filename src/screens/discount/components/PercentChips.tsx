@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../../../components/ui/Chip';
+import { parsePercentInput } from '../../../domain/percent';
+import { sizes, spacing } from '../../../theme';
+
+interface PercentChipsProps {
+  /** Label of the field that the chips fill. */
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  percents: number[];
+  prefix?: string;
+}
+
+/** Common values for a percent field. Pressing the selected chip clears the field. */
+export function PercentChips({
+  label,
+  value,
+  onChangeText,
+  percents,
+  prefix = '',
+}: PercentChipsProps): ReactElement {
+  const selectedPercent = parsePercentInput(value).percent;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    >
+      {percents.map(percent => (
+        <Chip
+          key={percent}
+          role="radio"
+          label={`${prefix}${percent}%`}
+          accessibilityLabel={`${label} ${percent}%`}
+          isSelected={percent === selectedPercent}
+          onPress={() => onChangeText(percent === selectedPercent ? '' : String(percent))}
+          style={styles.chip}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The vertical padding holds the chips' hit slop, which a ScrollView would clip.
+  chips: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
+  chip: { flexGrow: 1, minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs },
+});
