@@ -53,6 +53,22 @@ body {
 #phone div:has(> input[role='switch']:checked) > :nth-child(2) {
   margin-left: -25px !important;
 }
+/* gluestack hides a checkbox's input in a 1 px box. Covering the label makes it the click target. */
+#phone label > div:has(> input[type='checkbox']) {
+  inset: 0;
+  z-index: 1;
+  width: auto !important;
+  height: auto !important;
+  clip: auto !important;
+  clip-path: none !important;
+  opacity: 0;
+}
+#phone input[type='checkbox'] {
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  cursor: pointer;
+}
 #app {
   display: flex;
   flex-direction: column;

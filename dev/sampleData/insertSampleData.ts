@@ -1,5 +1,6 @@
 import type { Adapters } from '../../src/adapters/Adapters';
-import { getSettings } from '../../src/database/repositories/settings';
+import { getSettings, updateSettings } from '../../src/database/repositories/settings';
+import { DAY_MS } from '../../src/domain/localTime';
 import { insertSampleBudgets } from './budgets';
 import { insertSampleNotes } from './notes';
 import { insertSampleReminders } from './reminders';
@@ -23,5 +24,6 @@ export function insertSampleData({ database, clock }: Adapters): Promise<void> {
     await insertSampleReminders(context);
     await insertSampleSplits(context);
     await insertSampleScans(context);
+    await updateSettings(transaction, { lastBackupAt: context.now - 3 * DAY_MS });
   });
 }

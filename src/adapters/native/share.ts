@@ -1,8 +1,8 @@
-import NativeShare from 'react-native-share';
 import type { Share } from '../system';
+import { openShareSheet } from './shareSheet';
 
 export const nativeShare: Share = {
   async shareText(text) {
-    await NativeShare.open({ message: text, failOnCancel: false });
+    await openShareSheet({ message: text });
   },
 };

@@ -1,4 +1,5 @@
 import {
+  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -44,6 +45,7 @@ export function TextField({
   suffix,
   style,
   ref,
+  autoFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -55,6 +57,12 @@ export function TextField({
   const isInvalid = Boolean(errorMessage);
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
+
+  // gluestack dismisses the keyboard in a sheet's mount effect, so the focus is requested after it.
+  useEffect(() => {
+    const timer = autoFocus ? setTimeout(() => inputRef.current?.focus()) : undefined;
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <View style={[styles.container, style]}>
