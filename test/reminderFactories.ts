@@ -32,3 +32,15 @@ export function createBillReminder(adapters, { bill, ...fields } = {}) {
     },
   });
 }
+
+/** Moves the fake clock to a local date and time, without running timers. */
+export function setLocalTime({ clock }, localTime) {
+  clock.advanceTime(Date.parse(localTime) - clock.getCurrentTime());
+}
+
+/** Returns the times of the scheduler's triggers, in order. */
+export function listTriggerTimes({ notifications }) {
+  return [...notifications.triggers.values()]
+    .map(({ fireAt }) => new Date(fireAt))
+    .sort((first, second) => first - second);
+}

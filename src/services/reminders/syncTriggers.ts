@@ -66,13 +66,16 @@ export async function syncTriggers(
 ): Promise<PlannedTrigger[]> {
   const { clock, database, notifications } = adapters;
   const listedIds = await notifications.listTriggerIds();
+  const displayedIds = await notifications.listDisplayedIds();
   const now = clock.getCurrentTime();
   const pendingSince = now - notifications.maxDeliveryDelayMs;
   const reminders = await listEnabledReminders(database, pendingSince);
 
   function isPendingDelivery(triggerId: string): boolean {
     const { reminderId, fireAt } = parseTriggerId(triggerId);
-    return fireAt > pendingSince && fireAt <= now && reminders.some(({ id }) => id === reminderId);
+    const isRecentlyDue = fireAt > pendingSince && fireAt <= now;
+    const isEnabled = reminders.some(({ id }) => id === reminderId);
+    return isRecentlyDue && isEnabled && !displayedIds.includes(triggerId);
   }
 
   const retainedIds = listedIds.filter(id => id === TEST_NOTIFICATION_ID || isPendingDelivery(id));

@@ -1,0 +1,177 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createSeededAdapters,
+  createWallet,
+  getBalances,
+  getCategoryId,
+} from '../../../../test/factories';
+import { startReminder } from '../../../../test/reminderEditor';
+import { createBillReminder } from '../../../../test/reminderFactories';
+import {
+  enterText,
+  pressButton,
+  renderApp,
+  runAndFlush,
+  selectOption,
+  selectTab,
+  suspendApp,
+} from '../../../../test/renderApp';
+import { updateRow } from '../../../database/sql';
+import { DAY_MS, HOUR_MS } from '../../../domain/localTime';
+import { deleteCategory } from '../../../services/categories';
+
+let adapters;
+let bank;
+let housingId;
+
+beforeEach(async () => {
+  adapters = await createSeededAdapters();
+  bank = await createWallet(adapters);
+  housingId = await getCategoryId(adapters, 'Housing');
+});
+
+const queryPayButton = () => screen.queryByRole('button', { name: 'Mark as paid, Rent' });
+
+async function renderWallet() {
+  await renderApp(adapters);
+  await selectTab('Wallet');
+}
+
+async function payBill() {
+  await pressButton('Mark as paid, Rent');
+  await pressButton('Save expense');
+}
+
+async function pressNotificationPayAction() {
+  await suspendApp(adapters, HOUR_MS);
+  await runAndFlush(() => adapters.notifications.pressNotification('pay'));
+}
+
+test('a bill from the editor can be paid although notifications are denied', async () => {
+  adapters.notifications.permissionResponse = 'denied';
+  await renderApp(adapters);
+  await startReminder('Rent');
+  await pressButton('Bill, None');
+  await enterText('Amount', '750000');
+  await pressButton(/^Category,/);
+  await selectOption('Housing');
+  await pressButton(/^Wallet,/);
+  await selectOption('Bank');
+  await pressButton('Attach bill');
+  await pressButton('Save reminder');
+
+  await selectTab('Wallet');
+  await payBill();
+
+  expect(await getBalances(adapters)).toEqual({ Cash: 0, Bank: -750_000 });
+});
+
+describe('a monthly bill due today', () => {
+  beforeEach(() =>
+    createBillReminder(adapters, { bill: { categoryId: housingId, walletId: bank.id } }),
+  );
+
+  test('is settled by saving its expense', async () => {
+    await renderWallet();
+
+    await payBill();
+
+    expect(queryPayButton()).toBeNull();
+    expect(await getBalances(adapters)).toEqual({ Cash: 0, Bank: -1_500_000 });
+  });
+
+  test('stays due when the editor is cancelled', async () => {
+    await renderWallet();
+
+    await pressButton('Mark as paid, Rent');
+    await pressButton('Close');
+
+    expect(queryPayButton()).toBeOnTheScreen();
+    expect(await getBalances(adapters)).toEqual({ Cash: 0, Bank: 0 });
+  });
+
+  test('can be paid again the next month', async () => {
+    await renderWallet();
+    await payBill();
+
+    await suspendApp(adapters, 24 * DAY_MS);
+    await payBill();
+
+    expect(await getBalances(adapters)).toEqual({ Cash: 0, Bank: -3_000_000 });
+  });
+
+  test('is due again when its expense is deleted', async () => {
+    await renderWallet();
+    await payBill();
+
+    await pressButton(/^Rent/);
+    await pressButton(/^Delete/);
+
+    expect(queryPayButton()).toBeOnTheScreen();
+  });
+
+  test('is overdue the next day', async () => {
+    await renderWallet();
+
+    await suspendApp(adapters, DAY_MS);
+
+    expect(screen.getByText('Overdue')).toBeOnTheScreen();
+  });
+
+  test('is skipped without an expense', async () => {
+    await renderWallet();
+
+    await pressButton('Skip, Rent');
+
+    expect(queryPayButton()).toBeNull();
+    expect(await getBalances(adapters)).toEqual({ Cash: 0, Bank: 0 });
+  });
+
+  test('is due again when the skip is undone', async () => {
+    await renderWallet();
+    await pressButton('Skip, Rent');
+
+    await pressButton('Undo');
+
+    expect(queryPayButton()).toBeOnTheScreen();
+  });
+
+  test('is paid from its notification', async () => {
+    await renderApp(adapters);
+
+    await pressNotificationPayAction();
+    await pressButton('Save expense');
+
+    expect(await getBalances(adapters)).toEqual({ Cash: 0, Bank: -1_500_000 });
+  });
+
+  test('is not paid a second time from its notification', async () => {
+    await renderWallet();
+    await payBill();
+
+    await pressNotificationPayAction();
+
+    expect(screen.getByText('This bill is already paid or skipped.')).toBeOnTheScreen();
+  });
+
+  test('is paid from an active wallet after its own is archived', async () => {
+    await updateRow(adapters.database, 'wallets', bank.id, { archived: true });
+    await renderWallet();
+
+    await payBill();
+
+    expect(await getBalances(adapters)).toMatchObject({ Cash: -1_500_000 });
+  });
+
+  test('is paid in the replacement of its deleted category', async () => {
+    const replacementId = await getCategoryId(adapters, 'Bills');
+    await deleteCategory(adapters, { category: { id: housingId, kind: 'expense' }, replacementId });
+    await renderWallet();
+
+    await payBill();
+
+    expect(await adapters.database.execute('SELECT categoryId FROM transactions')).toEqual([
+      { categoryId: replacementId },
+    ]);
+  });
+});
