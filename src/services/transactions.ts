@@ -2,6 +2,7 @@ import type { Adapters } from '../adapters/Adapters';
 import type { SqlExecutor } from '../adapters/database';
 import { upsertMerchant } from '../database/repositories/merchants';
 import { markItemsExpensed } from '../database/repositories/notes';
+import { upsertSplit } from '../database/repositories/splits';
 import { ensureStarterCategory } from '../database/repositories/starterCategories';
 import {
   deleteTransaction,
@@ -81,13 +82,15 @@ async function saveFee(
 
 async function updateSource(
   transaction: SqlExecutor,
-  { categoryId, walletId }: Transaction,
+  { id, categoryId, walletId }: Transaction,
   source: ExpenseSource | undefined,
 ): Promise<void> {
   if (source?.kind === 'checklist') {
     await markItemsExpensed(transaction, source.noteId, source.itemIds);
   } else if (source?.kind === 'merchant' && categoryId !== null) {
     await upsertMerchant(transaction, { id: source.merchantKey, categoryId, walletId });
+  } else if (source?.kind === 'split') {
+    await upsertSplit(transaction, { ...source.split, expenseId: id });
   }
 }
 

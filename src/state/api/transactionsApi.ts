@@ -23,6 +23,7 @@ export const transactionsApi = baseApi.injectEndpoints({
         // A fee creates the category Fees again if it was deleted.
         feeAmount > 0 ? 'Category' : null,
         source?.kind === 'checklist' ? 'Note' : null,
+        source?.kind === 'split' ? 'Split' : null,
       ],
     }),
     deleteTransaction: build.mutation<void, string>({
