@@ -1,0 +1,154 @@
+import { useState, type ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FormAmountField } from '../../../components/forms/FormAmountField';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { AmountLine } from '../../../components/lists/AmountLine';
+import { SectionTitle } from '../../../components/lists/SectionTitle';
+import { SheetForm } from '../../../components/modals/FormSheet';
+import { Button } from '../../../components/ui/Button';
+import { IconButton } from '../../../components/ui/IconButton';
+import { readValidAmount, toAmountInput } from '../../../domain/amountInput';
+import type { MoneyFormat } from '../../../domain/numberFormat';
+import { sumAmounts } from '../../../domain/split';
+import { MAX_SPLIT_ITEM_COUNT, MAX_SPLIT_ITEM_NAME_LENGTH } from '../../../domain/splitLimits';
+import { useFormatter } from '../../../i18n/FormatterContext';
+import { spacing } from '../../../theme';
+import type { SplitItem } from '../../../types/split';
+import { createId } from '../../../utils/createId';
+import { getItemLabel, type LabelledPerson } from '../splitText';
+import { ButtonRow } from './ButtonRow';
+import { PersonPicker } from './PersonPicker';
+
+interface ItemValues extends Omit<SplitItem, 'amount'> {
+  index: number;
+  amountText: string;
+}
+
+interface ItemFormProps {
+  items: SplitItem[];
+  /** The item to show first; `items.length` for a new one. */
+  initialIndex: number;
+  /** Who the item can be assigned to; nobody in an equal split. */
+  people: LabelledPerson[];
+  onSave(item: SplitItem): void;
+  onDelete(item: SplitItem): void;
+  onClose(): void;
+}
+
+function toItemValues(items: SplitItem[], index: number, format: MoneyFormat): ItemValues {
+  const item = items[index];
+  if (item === undefined) {
+    return { index, id: createId(), name: '', amountText: '', personIds: [] };
+  }
+  const { amount, ...fields } = item;
+  return { ...fields, index, amountText: toAmountInput(amount, format) };
+}
+
+/** Steps through the items, and past the last one to new ones, without closing its sheet. */
+export function ItemForm({
+  items,
+  initialIndex,
+  people,
+  onSave,
+  onDelete,
+  onClose,
+}: ItemFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { moneyFormat, formatMoney } = useFormatter();
+  const [defaultValues] = useState(() => toItemValues(items, initialIndex, moneyFormat));
+  const form = useForm({ defaultValues });
+  const { isDirty } = form.formState;
+  const index = useWatch({ control: form.control, name: 'index' });
+  const { field: personIdsField } = useController({ control: form.control, name: 'personIds' });
+  const storedItem = items[index];
+  const hasNextItem = index + 1 < MAX_SPLIT_ITEM_COUNT;
+
+  function saveItem({ id, name, amountText, personIds }: ItemValues): void {
+    const amount = readValidAmount(amountText, moneyFormat.decimals);
+    onSave({ id, name: name.trim(), amount, personIds });
+  }
+
+  const handleNext = form.handleSubmit(values => {
+    saveItem(values);
+    if (index + 1 >= items.length) {
+      form.setFocus('name');
+    }
+    form.reset(toItemValues(items, index + 1, moneyFormat));
+  });
+
+  const handleDone = form.handleSubmit(values => {
+    saveItem(values);
+    onClose();
+  });
+
+  const footer = (
+    <>
+      {items.length > 0 && (
+        <AmountLine
+          label={
+            hasNextItem
+              ? t('split.items.count', { count: items.length })
+              : t('split.itemsErrors.tooMany', { maxCount: MAX_SPLIT_ITEM_COUNT })
+          }
+          amountText={formatMoney(sumAmounts(items))}
+        />
+      )}
+      <ButtonRow>
+        <Button variant="tonal" label={t('common.done')} onPress={isDirty ? handleDone : onClose} />
+        <Button label={t('split.items.next')} isDisabled={!hasNextItem} onPress={handleNext} />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <SheetForm hasChanges={isDirty} footer={footer}>
+      <View style={styles.nameRow}>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('split.items.name')}
+          placeholder={getItemLabel('', index, t)}
+          maxCharacterCount={MAX_SPLIT_ITEM_NAME_LENGTH}
+          autoFocus={!storedItem}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('amountText')}
+          style={styles.name}
+        />
+        {storedItem && (
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={t('split.items.delete')}
+            onPress={() => onDelete(storedItem)}
+          />
+        )}
+      </View>
+      <FormAmountField
+        control={form.control}
+        name="amountText"
+        label={t('split.items.price')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => (hasNextItem ? handleNext() : handleDone())}
+      />
+      {people.length > 0 && (
+        <>
+          <SectionTitle title={t('split.items.people')} />
+          <PersonPicker
+            people={people}
+            selectedIds={personIdsField.value}
+            onChange={personIdsField.onChange}
+          />
+        </>
+      )}
+    </SheetForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flex: 1 },
+});
