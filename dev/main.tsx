@@ -6,18 +6,19 @@ import { createSimulatedDevice } from './device';
 import './fonts.css';
 import { ControlPanel } from './panel/ControlPanel';
 import './preview.css';
-import { createPreviewControls } from './previewControls';
+import { applyPendingInstall, createPreviewControls } from './previewControls';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 suppressClickAfterDrag(document.getElementById('phone')!);
 
 const appRoot = createRoot(document.getElementById('app')!);
 
-function startPreview(sqliteClient: SqliteClient): void {
+async function startPreview(sqliteClient: SqliteClient): Promise<void> {
   const device = createSimulatedDevice();
   const adapters = createPreviewAdapters(device, sqliteClient);
+  await applyPendingInstall(adapters, sqliteClient);
   const App = createApp(adapters);
-  window.previewControls = createPreviewControls(device, adapters, sqliteClient);
+  window.previewControls = createPreviewControls(device, adapters);
   appRoot.render(<App />);
   createRoot(document.getElementById('panel')!).render(
     <ControlPanel controls={window.previewControls} />,
