@@ -1,4 +1,7 @@
 import type { ScreenRegistry } from '../../types/navigation';
+import { BackupScreen } from './BackupScreen';
+import { EraseScreen } from './EraseScreen';
+import { RestoreScreen } from './RestoreScreen';
 
 export interface BackupParamList {
   Backup: undefined;
@@ -6,4 +9,8 @@ export interface BackupParamList {
   Erase: undefined;
 }
 
-export const backupScreens: ScreenRegistry<BackupParamList> = {};
+export const backupScreens: ScreenRegistry<BackupParamList> = {
+  Backup: () => BackupScreen,
+  Restore: () => RestoreScreen,
+  Erase: () => EraseScreen,
+};

@@ -1,0 +1,115 @@
+/** Whole-table reads and writes for backup, restore and erase. They adapt to each table's columns. */
+import type { Database, SqlExecutor } from '../../adapters/database';
+import { ROW_SEPARATOR, ROWS_PER_BATCH } from '../../domain/backup/backupFile';
+import {
+  TABLE_NAMES,
+  type BackupTable,
+  type ColumnDefinition,
+  type TableName,
+} from '../../types/backup';
+import { selectRow } from '../sql';
+
+const CHILD_FIRST_TABLE_NAMES = [...TABLE_NAMES].reverse();
+
+/** The lock belongs to the device, and a file's own date replaces `lastBackupAt`. */
+const EXCLUDED_COLUMNS = ['settings.lockEnabled', 'settings.lastBackupAt'];
+
+interface RowBatch {
+  /** One JSON array for each row, joined by `ROW_SEPARATOR`. */
+  text: string;
+  rowCount: number;
+  lastRowId: number;
+}
+
+export async function listBackupColumns(
+  executor: SqlExecutor,
+  tableName: TableName,
+): Promise<ColumnDefinition[]> {
+  const definitions = await executor.execute<ColumnDefinition>(
+    'SELECT name, type FROM pragma_table_info(?)',
+    [tableName],
+  );
+  return definitions.filter(({ name }) => !EXCLUDED_COLUMNS.includes(`${tableName}.${name}`));
+}
+
+export async function countAllRows(executor: SqlExecutor): Promise<number> {
+  const counts = TABLE_NAMES.map(tableName => `(SELECT count(*) FROM ${tableName})`);
+  const { rowCount } = await selectRow<{ rowCount: number }>(
+    executor,
+    `SELECT ${counts.join(' + ')} AS rowCount`,
+  );
+  return rowCount;
+}
+
+/** Serializes the rows after `afterRowId`, if any. SQLite writes the JSON, off the JavaScript thread. */
+export async function readRowBatch(
+  executor: SqlExecutor,
+  tableName: TableName,
+  columns: string[],
+  afterRowId: number,
+): Promise<RowBatch | undefined> {
+  const [batch] = await executor.execute<RowBatch>(
+    `SELECT group_concat(rowText, ? ORDER BY rowId) AS text, count(*) AS rowCount, max(rowId) AS lastRowId
+     FROM (
+       SELECT rowid AS rowId, json_array(${columns.join(', ')}) AS rowText
+       FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ?
+     )
+     HAVING rowCount > 0`,
+    [ROW_SEPARATOR, afterRowId, ROWS_PER_BATCH],
+  );
+  return batch;
+}
+
+/**
+ * Inserts the rows that satisfy the table's NOT NULL, CHECK and UNIQUE constraints, and returns
+ * their count. `columns` become SQL text, so they must be among those of `listBackupColumns`.
+ */
+export async function insertValidRows(
+  transaction: SqlExecutor,
+  tableName: TableName,
+  { columns, rows }: BackupTable,
+): Promise<number> {
+  const values = columns.map((_column, index) => `value ->> ${index}`);
+  await transaction.execute(
+    `INSERT OR IGNORE INTO ${tableName} (${columns.join(', ')})
+     SELECT ${values.join(', ')} FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+  const { rowCount } = await selectRow<{ rowCount: number }>(
+    transaction,
+    'SELECT changes() AS rowCount',
+  );
+  return rowCount;
+}
+
+/** Lets a row precede the row that it references, until the transaction ends. */
+export async function deferForeignKeys(transaction: SqlExecutor): Promise<void> {
+  await transaction.execute('PRAGMA defer_foreign_keys = ON');
+}
+
+export async function findTableWithOrphanRow(
+  executor: SqlExecutor,
+): Promise<TableName | undefined> {
+  const [violation] = await executor.execute<{ table: TableName }>(
+    'SELECT * FROM pragma_foreign_key_check LIMIT 1',
+  );
+  return violation?.table;
+}
+
+export async function deleteAllRows(transaction: SqlExecutor): Promise<void> {
+  for (const tableName of CHILD_FIRST_TABLE_NAMES) {
+    await transaction.execute(`DELETE FROM ${tableName}`);
+  }
+}
+
+export async function dropAllTables(transaction: SqlExecutor): Promise<void> {
+  for (const tableName of CHILD_FIRST_TABLE_NAMES) {
+    await transaction.execute(`DROP TABLE ${tableName}`);
+  }
+}
+
+/** Shrinks the database file and empties its write-ahead log, which still holds deleted rows. */
+export async function compactDatabase(database: Database): Promise<void> {
+  await database.execute('VACUUM');
+  await database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+}
