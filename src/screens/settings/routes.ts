@@ -1,4 +1,6 @@
 import type { ScreenRegistry } from '../../types/navigation';
+import { AboutScreen } from './AboutScreen';
+import { LicensesScreen } from './LicensesScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export interface SettingsParamList {
@@ -9,4 +11,6 @@ export interface SettingsParamList {
 
 export const settingsScreens: ScreenRegistry<SettingsParamList> = {
   Settings: () => SettingsScreen,
+  About: () => AboutScreen,
+  Licenses: () => LicensesScreen,
 };
