@@ -1,4 +1,11 @@
-import { MAX_AMOUNT, parseAmount, roundMinorUnits, toMinorUnits } from './money';
+import {
+  findCurrencyLabel,
+  MAX_AMOUNT,
+  parseAmount,
+  roundMinorUnits,
+  toCurrencyCode,
+  toMinorUnits,
+} from './money';
 
 describe('parseAmount', () => {
   test.each(['25.000', '25,000', '25 000', '25000'])(
@@ -52,5 +59,17 @@ describe('roundMinorUnits', () => {
     ['1234.5', 2, 1235],
   ] as const)('rounds %s half up at %i decimals', (minorUnits, decimals, expected) => {
     expect(roundMinorUnits(minorUnits, decimals)).toBe(expected);
+  });
+});
+
+describe('currency of an amount', () => {
+  test.each([
+    ['Rp. 25.000', 'IDR'],
+    ['25,000 idr', 'IDR'],
+    ['-$5', 'USD'],
+    ['S$5', 'SGD'],
+    ['25.000', ''],
+  ])('gives %s the code %p', (text, expected) => {
+    expect(toCurrencyCode(findCurrencyLabel(text))).toBe(expected);
   });
 });

@@ -8,6 +8,18 @@ export const MAX_AMOUNT = 999_999_999_999 * MINOR_UNITS_PER_UNIT;
 const CURRENCY = '(?:rp\\.?|idr|usd|eur|sgd|myr|aud|gbp|jpy|rm|(?:us|s|a)?\\$|[€£¥₹₱฿₫₩])';
 const CURRENCY_PREFIX = new RegExp(`^([-+(]?)\\s*${CURRENCY}\\s*`, 'i');
 const CURRENCY_SUFFIX = new RegExp(`\\s*${CURRENCY}(\\)?)$`, 'i');
+const CURRENCY_ANYWHERE = new RegExp(CURRENCY, 'i');
+const CURRENCY_CODES = new Map([
+  ['RP', 'IDR'],
+  ['RM', 'MYR'],
+  ['$', 'USD'],
+  ['US$', 'USD'],
+  ['S$', 'SGD'],
+  ['A$', 'AUD'],
+  ['€', 'EUR'],
+  ['£', 'GBP'],
+  ['¥', 'JPY'],
+]);
 const UNSIGNED_NUMBER = /^(\d*|[1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)(?:([.,])(\d{0,2}|-))?$/;
 
 export function toMinorUnits(units: Big.BigSource): number {
@@ -58,4 +70,15 @@ export function parseUnboundedAmount(text: string): number | null {
 export function parseAmount(text: string): number | null {
   const amount = parseUnboundedAmount(text);
   return amount !== null && Math.abs(amount) <= MAX_AMOUNT ? amount : null;
+}
+
+/** Returns the currency symbol or code in the text of an amount, or '' when it has none. */
+export function findCurrencyLabel(amountText: string): string {
+  return CURRENCY_ANYWHERE.exec(amountText)?.[0] ?? '';
+}
+
+/** Returns the key under which the spellings of one currency, such as "Rp." and "idr", are equal. */
+export function toCurrencyCode(currencyLabel: string): string {
+  const label = currencyLabel.trim().replace(/\.$/, '').toUpperCase();
+  return CURRENCY_CODES.get(label) ?? label;
 }

@@ -1,0 +1,115 @@
+import type { DateOrder } from '../../types/csv';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toLocalTimestamp } from '../localTime';
+
+const MONTH_NAMES = [
+  'jan january januari',
+  'feb february februari peb pebruari',
+  'mar march maret',
+  'apr april',
+  'may mei',
+  'jun june juni',
+  'jul july juli',
+  'aug august agu ags agt agust agustus',
+  'sep sept september',
+  'oct october okt oktober',
+  'nov november nop nopember',
+  'dec december des desember',
+];
+const MONTH_NUMBERS = new Map(
+  MONTH_NAMES.flatMap((names, index) => names.split(' ').map(name => [name, index + 1] as const)),
+);
+
+const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun|sen|sel|rab|kam|jum|sab|min)[a-z']*[,/\s]+/;
+const TIME_SUFFIX =
+  /(?:t|,?\s)(\d{1,2}[:.]\d{2}[\d:.]*(?:\s?[ap]m)?)\s?([a-z]*[+-][\d:]+|[a-z]+)?$/;
+const UTC_ZONE = /^(?:z|utc|gmt|\+00:?00)$/;
+const TIME = /^(\d{1,2})[:.]([0-5]\d)(?:[:.]([0-5]\d)(?:\.\d+)?)?\s?(?:([ap])m|wib|wita?)?$/i;
+
+const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
+const COMPACT_DATE = /^(20\d{2})(\d{2})(\d{2})$/;
+const YEAR_LAST_DATE = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})$/;
+const DAY_THEN_MONTH_NAME = /^(\d{1,2})[-/.\s]*([a-z]+)[-/.,\s]*(\d{4}|\d{2})$/;
+const MONTH_NAME_THEN_DAY = /^([a-z]+)[-.\s]+(\d{1,2})[-,\s]+(\d{4})$/;
+
+/** Days since 30 December 1899, as a spreadsheet saves an unformatted date. Covers 1982 to 2064. */
+const SERIAL_DATE = /^[3-5]\d{4}(?:[.,]\d+)?$/;
+const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
+
+/** A two-digit year from this one on is in the 1900s. */
+const CENTURY_PIVOT = 70;
+
+interface DateTimeParts {
+  dateText: string;
+  timeText: string;
+  isUtc: boolean;
+}
+
+function splitDateTime(text: string): DateTimeParts {
+  // Banks put an apostrophe before a date, to keep spreadsheets from converting it.
+  const dateTimeText = text.trim().toLowerCase().replace(/^'/, '').replace(WEEKDAY_PREFIX, '');
+  const match = TIME_SUFFIX.exec(dateTimeText);
+  return {
+    dateText: dateTimeText.slice(0, match?.index).trimEnd(),
+    timeText: match?.[1] ?? '',
+    isUtc: UTC_ZONE.test(match?.[2] ?? ''),
+  };
+}
+
+function buildDate(yearText = '', month = NaN, dayText = ''): number | null {
+  const century = Number(yearText) < CENTURY_PIVOT ? 2000 : 1900;
+  const year = Number(yearText) + (yearText.length === 2 ? century : 0);
+  // Date.UTC turns 31 February into 3 March, so compare the result with the input.
+  const date = new Date(Date.UTC(year, month - 1, Number(dayText)));
+  return date.getUTCFullYear() === year && date.getUTCMonth() === month - 1 ? date.getTime() : null;
+}
+
+function parseDate(dateText: string, dateOrder: DateOrder): number | null {
+  let match = YEAR_FIRST_DATE.exec(dateText) ?? COMPACT_DATE.exec(dateText);
+  if (match) {
+    return buildDate(match[1], Number(match[2]), match[3]);
+  }
+  match = YEAR_LAST_DATE.exec(dateText);
+  if (match) {
+    return dateOrder === 'dayFirst'
+      ? buildDate(match[3], Number(match[2]), match[1])
+      : buildDate(match[3], Number(match[1]), match[2]);
+  }
+  match = DAY_THEN_MONTH_NAME.exec(dateText.replace(MONTH_NAME_THEN_DAY, '$2 $1 $3'));
+  if (match) {
+    return buildDate(match[3], MONTH_NUMBERS.get(match[2] ?? ''), match[1]);
+  }
+  if (SERIAL_DATE.test(dateText)) {
+    const dayCount = Number(dateText.replace(',', '.'));
+    return SERIAL_EPOCH + Math.round((dayCount * DAY_MS) / 1000) * 1000;
+  }
+  return null;
+}
+
+/** Returns milliseconds since midnight: 0 for blank text, and null for text that is not a time. */
+export function parseTime(text: string): number | null {
+  const match = TIME.exec(text.trim() || '00:00');
+  if (match === null) {
+    return null;
+  }
+  const [, hourText, minuteText, secondText = '0', meridiem] = match;
+  const clockHour = Number(hourText);
+  if (clockHour > (meridiem ? 12 : 23)) {
+    return null;
+  }
+  const hour = meridiem ? (clockHour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0) : clockHour;
+  return hour * HOUR_MS + Number(minuteText) * MINUTE_MS + Number(secondText) * 1000;
+}
+
+/**
+ * Parses a date with an optional time as a local timestamp. A time in UTC is converted to the
+ * device's zone; a time with any other offset is already the one that the user saw.
+ */
+export function parseDateTime(text: string, dateOrder: DateOrder): number | null {
+  const { dateText, timeText, isUtc } = splitDateTime(text);
+  const date = parseDate(dateText, dateOrder);
+  const time = parseTime(timeText);
+  if (date === null || time === null) {
+    return null;
+  }
+  return isUtc ? toLocalTimestamp(date + time) : date + time;
+}

@@ -1,0 +1,53 @@
+import Papa from 'papaparse';
+import type { CsvSeparator, CsvTransaction } from '../../types/csv';
+import { MINOR_UNITS_PER_UNIT } from '../money';
+
+const COLUMN_NAMES = ['date', 'time', 'type', 'amount', 'wallet', 'to_wallet', 'category', 'note'];
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
+
+const DIALECTS: Record<CsvSeparator, { delimiter: string; decimalSeparator: string }> = {
+  comma: { delimiter: ',', decimalSeparator: '.' },
+  semicolon: { delimiter: ';', decimalSeparator: ',' },
+};
+
+// Papa's default pattern misses multi-line text. Matching leading apostrophes makes the escape reversible.
+const FORMULA_START = /^'*[=+\-@\t\r]/;
+
+/** Removes the apostrophe that export puts before text that a spreadsheet would evaluate. */
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_START.test(text) ? text.slice(1) : text;
+}
+
+function formatAmountCell(amount: number, decimalSeparator: string): string {
+  const hundredths = amount % MINOR_UNITS_PER_UNIT;
+  const wholeText = String((amount - hundredths) / MINOR_UNITS_PER_UNIT);
+  return hundredths === 0
+    ? wholeText
+    : wholeText + decimalSeparator + String(hundredths).padStart(2, '0');
+}
+
+export function formatCsvHeader(separator: CsvSeparator): string {
+  return BYTE_ORDER_MARK + COLUMN_NAMES.join(DIALECTS[separator].delimiter) + LINE_END;
+}
+
+/** Formats one or more transactions as complete lines. */
+export function formatCsvRows(transactions: CsvTransaction[], separator: CsvSeparator): string {
+  const { delimiter, decimalSeparator } = DIALECTS[separator];
+  const rows = transactions.map(transaction => {
+    const isoText = new Date(transaction.localOccurredAt).toISOString();
+    return [
+      isoText.slice(0, 10),
+      isoText.slice(11, 16),
+      transaction.type,
+      formatAmountCell(transaction.amount, decimalSeparator),
+      transaction.walletName,
+      transaction.toWalletName,
+      transaction.categoryName,
+      transaction.note,
+    ];
+  });
+  const text = Papa.unparse(rows, { delimiter, newline: LINE_END, escapeFormulae: FORMULA_START });
+  // Import reads U+FFFD as a decoding error, so one pasted into a note would make it refuse the file.
+  return text.replaceAll('\uFFFD', '?') + LINE_END;
+}

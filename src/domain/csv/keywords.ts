@@ -1,0 +1,39 @@
+/** Folds case, spacing and punctuation, so that "To_Wallet" and "to wallet:" are equal. */
+export function toKeyword(text: string): string {
+  return text.toLowerCase().replace(/[^a-z0-9]/g, '');
+}
+
+/** Splits a comma-separated list of names into keywords. */
+export function splitKeywords(names: string): string[] {
+  return names.split(',').map(toKeyword);
+}
+
+const TYPE_NAMES = {
+  income: 'income, in, credit, cr, c, deposit, pemasukan, pendapatan, masuk, uang masuk, kredit, k',
+  expense:
+    'expense, expenses, exp, out, debit, db, dr, d, withdrawal, pengeluaran, keluar, uang keluar, debet',
+  transfer: 'transfer, transfers, pindah saldo, pindah dana',
+  incomingTransfer: 'incoming transfer, transfer in, transfer masuk',
+  outgoingTransfer: 'outgoing transfer, transfer out, transfer keluar',
+};
+
+export type TypeLabel = keyof typeof TYPE_NAMES;
+
+const TYPE_LABELS = new Map(
+  Object.entries(TYPE_NAMES).flatMap(([label, names]) =>
+    splitKeywords(names).map(keyword => [keyword, label as TypeLabel] as const),
+  ),
+);
+
+export function findTypeLabel(text: string): TypeLabel | undefined {
+  return TYPE_LABELS.get(toKeyword(text));
+}
+
+export function isTransferLabel(text: string): boolean {
+  const label = findTypeLabel(text);
+  return label === 'transfer' || label === 'incomingTransfer' || label === 'outgoingTransfer';
+}
+
+export function isSummaryLabel(text: string): boolean {
+  return /^((sub|grand) ?)?totals?\b|^(jumlah|saldo|sisa|selisih)\b|\bbalance$/i.test(text);
+}

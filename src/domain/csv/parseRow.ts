@@ -1,0 +1,144 @@
+import type { CategoryKind } from '../../types/category';
+import type {
+  CsvRecord,
+  CsvTransaction,
+  FileConventions,
+  ImportOptions,
+  RowIssue,
+} from '../../types/csv';
+import type { TransactionType } from '../../types/transaction';
+import { MAX_WALLET_NAME_LENGTH } from '../limits';
+import { getDayRange } from '../localTime';
+import { findCurrencyLabel, toCurrencyCode } from '../money';
+import { toNameKey } from '../text';
+import { readAmount, type AmountCell } from './amounts';
+import { getCell } from './columns';
+import { parseDateTime, parseTime } from './dates';
+import { unescapeFormula } from './exportFormat';
+import { findTypeLabel, isSummaryLabel, isTransferLabel, type TypeLabel } from './keywords';
+import { isLongerThan } from './shortenText';
+
+const LABEL_TYPES: Record<TypeLabel, TransactionType> = {
+  income: 'income',
+  expense: 'expense',
+  transfer: 'transfer',
+  incomingTransfer: 'income',
+  outgoingTransfer: 'expense',
+};
+const OPPOSITE_TYPES: Record<CategoryKind, CategoryKind> = { income: 'expense', expense: 'income' };
+
+export interface RowContext {
+  columnCount: number;
+  options: ImportOptions;
+  conventions: FileConventions;
+}
+
+export interface ParsedRow {
+  record: CsvRecord;
+  /** A transfer has no `toWalletName` until it is paired with the row of its other wallet. */
+  transaction: CsvTransaction;
+  isNegative: boolean;
+  /** Whether the row may be one of the two rows of a transfer. */
+  isTransferSide: boolean;
+}
+
+function readTimestamp(record: CsvRecord, { options, conventions }: RowContext): number | RowIssue {
+  const dateText = getCell(record, options.mapping.date);
+  const timestamp = parseDateTime(dateText, conventions.dateOrder?.value ?? 'dayFirst');
+  if (timestamp === null) {
+    return record.cells.some(isSummaryLabel)
+      ? { record, cause: 'summaryRow' }
+      : { record, cause: dateText ? 'invalidDate' : 'missingDate', cellText: dateText };
+  }
+  const timeText = getCell(record, options.mapping.time);
+  if (timeText === '') {
+    return timestamp;
+  }
+  const time = parseTime(timeText);
+  return time === null
+    ? { record, cause: 'invalidTime', cellText: timeText }
+    : getDayRange(timestamp).start + time;
+}
+
+function findType(
+  typeText: string,
+  { field, signedAmount }: AmountCell,
+  { positiveType }: FileConventions,
+): TransactionType | null {
+  if (field === 'income' || field === 'expense') {
+    return field;
+  }
+  if (positiveType?.value) {
+    return signedAmount > 0 ? positiveType.value : OPPOSITE_TYPES[positiveType.value];
+  }
+  const label = findTypeLabel(typeText);
+  return label ? LABEL_TYPES[label] : null;
+}
+
+/** Returns a wallet or category name, or null for a blank cell or a dash. */
+function readName(record: CsvRecord, columnIndex: number | undefined): string | null {
+  const text = getCell(record, columnIndex).trim();
+  return text === '' || text === '-' ? null : unescapeFormula(text).trim();
+}
+
+export function joinNotes(note: string, extraNote: string): string {
+  return note && extraNote && note !== extraNote ? `${note} – ${extraNote}` : note || extraNote;
+}
+
+/** Reads one record through the column mapping, or returns the cause for which it is skipped. */
+export function parseRow(record: CsvRecord, context: RowContext): ParsedRow | RowIssue {
+  const { columnCount, options, conventions } = context;
+  const { mapping } = options;
+  // An unquoted "25,000" shifts the later cells, and a cut-off file can end within an amount.
+  if (record.cells.length > columnCount) {
+    return { record, cause: 'extraCells' };
+  }
+  if (record.cells.length < columnCount && !record.hasLineEnd) {
+    return { record, cause: 'truncatedRow' };
+  }
+
+  const localOccurredAt = readTimestamp(record, context);
+  if (typeof localOccurredAt !== 'number') {
+    return localOccurredAt;
+  }
+  const amountCell = readAmount(record, mapping);
+  if ('cause' in amountCell) {
+    return amountCell;
+  }
+  const currencyCode = toCurrencyCode(
+    getCell(record, mapping.currency) || findCurrencyLabel(amountCell.text),
+  );
+  if (currencyCode !== '' && currencyCode !== options.currencyCode) {
+    return { record, cause: 'otherCurrency', cellText: currencyCode };
+  }
+
+  const walletName = readName(record, mapping.wallet) ?? options.defaultWalletName;
+  const toWalletName = readName(record, mapping.toWallet);
+  // Shortening could merge two wallets, and with them their balances.
+  if ([walletName, toWalletName].some(name => isLongerThan(name, MAX_WALLET_NAME_LENGTH))) {
+    return { record, cause: 'longWalletName' };
+  }
+  if (toWalletName !== null && toNameKey(toWalletName) === toNameKey(walletName)) {
+    return { record, cause: 'sameWallet' };
+  }
+
+  const typeText = getCell(record, mapping.type);
+  const type = toWalletName === null ? findType(typeText, amountCell, conventions) : 'transfer';
+  if (type === null) {
+    return { record, cause: 'unknownType' };
+  }
+  const categoryName = type === 'transfer' ? null : readName(record, mapping.category);
+  const amount = Math.abs(amountCell.signedAmount);
+  const note = joinNotes(
+    unescapeFormula(getCell(record, mapping.note)),
+    unescapeFormula(getCell(record, mapping.extraNote)),
+  );
+  return {
+    record,
+    transaction: { type, amount, localOccurredAt, walletName, toWalletName, categoryName, note },
+    isNegative: amountCell.signedAmount < 0,
+    // Beside a destination column, a category named "Transfer" is an ordinary category.
+    isTransferSide:
+      mapping.toWallet === undefined && [typeText, categoryName ?? ''].some(isTransferLabel),
+  };
+}
