@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import type { Option } from '../../../components/modals/OptionSheet';
+import { parseDateTime } from '../../../domain/csv/dates';
+import { useFormatter } from '../../../i18n/FormatterContext';
+import type { CategoryKind } from '../../../types/category';
+import { DATE_ORDERS, type DateOrder, type FileConventions } from '../../../types/csv';
+import { FIELD_ICONS } from '../fieldIcons';
+
+interface ConventionOptions {
+  dateOrderOptions: Option<DateOrder>[];
+  positiveTypeOptions: Option<CategoryKind>[];
+}
+
+/** Returns the choices for each convention. A date order shows how it reads the file's example. */
+export function useConventionOptions({ dateOrder }: FileConventions): ConventionOptions {
+  const { t } = useTranslation();
+  const { formatPattern } = useFormatter();
+  return {
+    dateOrderOptions: DATE_ORDERS.map(value => {
+      const exampleDate = parseDateTime(dateOrder?.exampleText ?? '', value);
+      return {
+        ...FIELD_ICONS.date,
+        value,
+        title: t(`csv.review.dateOrders.${value}`),
+        subtitle: exampleDate === null ? undefined : formatPattern(exampleDate, 'D MMMM YYYY'),
+      };
+    }),
+    positiveTypeOptions: (['expense', 'income'] as const).map(value => ({
+      ...FIELD_ICONS[value],
+      value,
+      title: t(`common.transactionTypes.${value}`),
+    })),
+  };
+}
