@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WrapRow } from '../../../components/layout/WrapRow';
-import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -12,17 +11,23 @@ import { COMPACT_FONT_SCALE, createThemedStyles, radii, sizes } from '../../../t
 import { useReportFormatter } from '../hooks/useReportFormatter';
 
 interface MonthGridProps {
-  selectedMonth: MonthKey;
+  selectedMonth?: MonthKey;
   currentMonth: MonthKey;
   onSelect(month: MonthKey): void;
+  renderFooter(year: number): ReactElement;
 }
 
-export function MonthGrid({ selectedMonth, currentMonth, onSelect }: MonthGridProps): ReactElement {
+export function MonthGrid({
+  selectedMonth,
+  currentMonth,
+  onSelect,
+  renderFooter,
+}: MonthGridProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { monthStartDay } = useSettings();
   const { formatMonth, formatPattern } = useReportFormatter();
-  const [year, setYear] = useState(Number.parseInt(selectedMonth, 10));
+  const [year, setYear] = useState(Number.parseInt(selectedMonth ?? currentMonth, 10));
 
   return (
     <>
@@ -69,11 +74,7 @@ export function MonthGrid({ selectedMonth, currentMonth, onSelect }: MonthGridPr
           );
         })}
       </WrapRow>
-      <Button
-        variant="tonal"
-        label={t('statistics.thisMonth')}
-        onPress={() => onSelect(currentMonth)}
-      />
+      {renderFooter(year)}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '../../../components/modals/Sheet';
+import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
@@ -68,7 +69,18 @@ export function MonthPicker({
         onPress={() => onChange(addMonths(month, 1))}
       />
       <Sheet {...sheet.props} title={t('statistics.pickMonth')}>
-        <MonthGrid selectedMonth={month} currentMonth={currentMonth} onSelect={handleSelect} />
+        <MonthGrid
+          selectedMonth={month}
+          currentMonth={currentMonth}
+          onSelect={handleSelect}
+          renderFooter={() => (
+            <Button
+              variant="tonal"
+              label={t('statistics.thisMonth')}
+              onPress={() => handleSelect(currentMonth)}
+            />
+          )}
+        />
       </Sheet>
     </View>
   );
