@@ -80,8 +80,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
-  body: { flex: 1, marginLeft: 10 },
-  name: { flexGrow: 1, flexBasis: 84 },
-  percent: { minWidth: 44 },
+  body: { flex: 1, marginHorizontal: spacing.sm },
+  name: { flexGrow: 1, flexBasis: 76 },
+  percent: { minWidth: 34 },
   toggle: { justifyContent: 'center' },
 });

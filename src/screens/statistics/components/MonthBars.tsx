@@ -17,7 +17,7 @@ export const BAR_SERIES = [
 ] as const;
 
 const PLOT_HEIGHT = 120;
-const AXIS_WIDTH = 38;
+const AXIS_WIDTH = 42;
 const BAR_GAP = 3;
 /** Keeps a small amount visible beside a huge one. */
 const MIN_BAR_HEIGHT = 3;
@@ -69,6 +69,7 @@ export function MonthBars({ months, selectedMonth, onSelect }: MonthBarsProps): 
             barWidth={barWidth}
             barBorderTopLeftRadius={5}
             barBorderTopRightRadius={5}
+            // The library sets this padding on two nested views, so the axis width carries the inset.
             initialSpacing={0}
             endSpacing={0}
             yAxisLabelTexts={axisLabels}
