@@ -126,6 +126,15 @@ describe('transfer fee', () => {
   });
 });
 
+test('restores one row for a double tap on Undo', async () => {
+  const stored = { record: await buildExpense(5), fee: null };
+
+  await restoreTransaction(adapters, stored);
+  await restoreTransaction(adapters, stored);
+
+  expect(await getBalances(adapters)).toEqual({ Cash: -5 });
+});
+
 describe('source', () => {
   const bill = { kind: 'bill', reminderId: 'rent', dueDate: '2027-01-08' };
 

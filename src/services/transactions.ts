@@ -9,7 +9,6 @@ import {
   findBillPayment,
   findTransaction,
   findTransferFee,
-  insertTransactions,
   upsertTransaction,
 } from '../database/repositories/transactions';
 import { findCrossedBudget, type ActiveBudget } from '../domain/budgets';
@@ -118,10 +117,15 @@ export function saveTransaction(
   });
 }
 
-/** Undoes a deletion. */
+/** Undoes a deletion. Repeating the call changes nothing. */
 export function restoreTransaction(
   { database }: Adapters,
   { record, fee }: TransactionWithFee,
 ): Promise<void> {
-  return insertTransactions(database, fee ? [record, fee] : [record]);
+  return database.runTransaction(async transaction => {
+    await upsertTransaction(transaction, record);
+    if (fee) {
+      await upsertTransaction(transaction, fee);
+    }
+  });
 }
