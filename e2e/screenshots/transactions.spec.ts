@@ -33,6 +33,16 @@ test('transaction editor errors', async ({ app, captureScreen }) => {
   await captureScreen('transaction-one-wallet');
 });
 
+test('stored transaction', async ({ app, captureScreen }) => {
+  await app.launch({ hasSampleData: true });
+  await app.selectTab(app.t('app.tabs.Wallet'));
+  await app
+    .getByRole('button', /^Bubur ayam/)
+    .first()
+    .click();
+  await captureScreen('transaction-stored');
+});
+
 test('category sheets', async ({ app, captureScreen }) => {
   await openEditor(app);
   await app.pressButton(app.t('transactions.moreCategories'));

@@ -104,6 +104,23 @@ describe('with transactions', () => {
     expect(screen.getByText('−Rp500,000')).toBeOnTheScreen();
   });
 
+  test('opens the transactions of a category in the month', async () => {
+    await renderStatistics();
+
+    await pressButton('Food & drink, Rp60,000, 75%');
+
+    expect(screen.getByLabelText('Expense, Rp60,000')).toBeOnTheScreen();
+  });
+
+  test('opens the transactions of a calendar day', async () => {
+    await renderStatistics();
+    await pressButton('Previous month');
+
+    await pressButton('Tue, 8 Dec 2026, Rp100,000 spent');
+
+    expect(screen.getByLabelText('Expense, Rp100,000')).toBeOnTheScreen();
+  });
+
   test('keeps the month name with its figures while another month loads', async () => {
     await renderStatistics();
     blockReads(adapters);
