@@ -5,13 +5,12 @@ import { StyleSheet } from 'react-native';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { ListRow } from '../../../components/lists/ListRow';
 import { showUndoToast } from '../../../components/modals/toasts';
-import { Badge } from '../../../components/ui/Badge';
 import { Chip } from '../../../components/ui/Chip';
 import { parseLocalDate } from '../../../domain/bills';
 import { PALETTE } from '../../../domain/palette';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { useSkipBillMutation, useUndoBillSkipMutation } from '../../../state/api/billsApi';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import type { DueBill } from '../../../types/reminder';
 import { toBillPrefill } from '../billPrefill';
 import { useBillOptions } from '../hooks/useBillOptions';
@@ -24,7 +23,9 @@ export function DueBillRow({ bill }: { bill: DueBill }): ReactElement {
   const [undoBillSkip] = useUndoBillSkipMutation();
   const category = useBillOptions().categoryOptions.find(({ value }) => value === bill.categoryId);
   const dueDay = parseLocalDate(bill.dueDate);
+  const isOverdue = dueDay < today;
   const details = [
+    isOverdue && t('bills.overdue'),
     formatRelativeDate(dueDay, formatWeekdayDate),
     bill.laterDueCount > 0 && t('bills.moreDue', { total: bill.laterDueCount }),
   ];
@@ -39,42 +40,40 @@ export function DueBillRow({ bill }: { bill: DueBill }): ReactElement {
   return (
     <>
       <ListRow
-        icon={category?.icon ?? 'receipt'}
-        iconTint={category?.iconTint ?? PALETTE.amber}
+        icon={isOverdue ? 'alert-circle' : (category?.icon ?? 'receipt')}
+        iconTint={isOverdue ? PALETTE.red : (category?.iconTint ?? PALETTE.amber)}
         title={bill.title}
         subtitle={details.filter(Boolean).join(' · ')}
         amount={formatMoney(bill.amount)}
+        amountColor={isOverdue ? 'danger' : 'text'}
       />
-      <WrapRow style={styles.footer}>
-        {dueDay < today && <Badge tone="danger" icon="alert-circle" label={t('bills.overdue')} />}
-        <WrapRow style={styles.actions}>
-          <Chip
-            label={t('bills.skip')}
-            accessibilityLabel={`${t('bills.skip')}, ${bill.title}`}
-            onPress={handleSkip}
-          />
-          <Chip
-            label={t('bills.markPaid')}
-            accessibilityLabel={`${t('bills.markPaid')}, ${bill.title}`}
-            icon="checkmark"
-            isSelected
-            onPress={() =>
-              navigation.navigate('TransactionEditor', { prefill: toBillPrefill(bill) })
-            }
-          />
-        </WrapRow>
+      <WrapRow style={styles.actions}>
+        <Chip
+          label={t('bills.skip')}
+          accessibilityLabel={`${t('bills.skip')}, ${bill.title}`}
+          onPress={handleSkip}
+          style={styles.action}
+        />
+        <Chip
+          label={t('bills.markPaid')}
+          accessibilityLabel={`${t('bills.markPaid')}, ${bill.title}`}
+          isSelected
+          onPress={() => navigation.navigate('TransactionEditor', { prefill: toBillPrefill(bill) })}
+          style={styles.action}
+        />
       </WrapRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
+  // The top padding contains the chips' hit slop, which does not extend past a parent.
+  actions: {
+    marginTop: -spacing.xs,
+    marginLeft: sizes.rowIcon + spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-    marginTop: -spacing.sm,
-    rowGap: 0,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
   },
-  // The vertical padding contains the chips' hit slop, which does not extend past a parent.
-  actions: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end', paddingVertical: spacing.xs },
+  action: { flexGrow: 1 },
 });
