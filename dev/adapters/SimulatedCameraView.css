@@ -30,7 +30,7 @@
   font-size: 11px;
   white-space: nowrap;
 }
-.camera fieldset > :is(input, label) {
+.camera fieldset > :is(input, button, label) {
   position: relative;
   min-width: 0;
   padding: 6px 12px;

@@ -1,10 +1,4 @@
-import {
-  useEffect,
-  useState,
-  type ChangeEvent,
-  type KeyboardEvent,
-  type ReactElement,
-} from 'react';
+import { useEffect, useState, type ChangeEvent, type ReactElement } from 'react';
 import type { CameraViewProps } from '../../src/adapters/camera';
 import type { ScanFormat } from '../../src/types/scan';
 import { decodeImage } from './decodeImage';
@@ -22,16 +16,16 @@ export function SimulatedCameraView({
   isTorchOn,
   onDetect,
 }: Pick<CameraViewProps, 'isActive' | 'isTorchOn' | 'onDetect'>): ReactElement {
+  const [value, setValue] = useState('');
   const [imageUrl, setImageUrl] = useState('');
   const [isImageUnreadable, setIsImageUnreadable] = useState(false);
 
   useEffect(() => () => URL.revokeObjectURL(imageUrl), [imageUrl]);
 
-  function handleKeyUp({ key, currentTarget: input }: KeyboardEvent<HTMLInputElement>): void {
-    const { value } = input;
-    if (key === 'Enter' && value !== '') {
+  function detectTypedValue(): void {
+    if (value !== '') {
       const productFormat = /^\d+$/.test(value) ? FORMATS_BY_DIGIT_COUNT[value.length] : undefined;
-      input.value = '';
+      setValue('');
       setImageUrl('');
       setIsImageUnreadable(false);
       onDetect({ format: productFormat ?? 'QR_CODE', value });
@@ -60,9 +54,12 @@ export function SimulatedCameraView({
         {isImageUnreadable && <output>No code found</output>}
         <input
           aria-label="Simulated code"
-          placeholder="Type a code, then Enter"
-          onKeyUp={handleKeyUp}
+          placeholder="Type a code"
+          value={value}
+          onChange={event => setValue(event.target.value)}
+          onKeyUp={event => event.key === 'Enter' && detectTypedValue()}
         />
+        <button onClick={detectTypedValue}>Detect</button>
         <label>
           Image…
           <input

@@ -23,6 +23,7 @@ import {
 import { useTextActions } from '../../hooks/useTextActions';
 import { useAppDispatch, useAppSelector, useSettings } from '../../state/hooks';
 import { setUnit, setUnitCategory } from '../../state/slices/converterSlice';
+import { spacing } from '../../theme';
 import { ConverterKeypad } from './components/ConverterKeypad';
 import { QuantityField } from './components/QuantityField';
 import { SwapDivider } from './components/SwapDivider';
@@ -106,7 +107,7 @@ export function ConverterScreen(): ReactElement {
           <QuantityField
             side="to"
             decimalText={result}
-            color="primary"
+            color={result === null ? 'textSubtle' : 'primary'}
             unitId={to}
             onUnitChange={setTargetUnit}
           />
@@ -129,5 +130,5 @@ export function ConverterScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0 },
+  card: { gap: 2, paddingVertical: spacing.md },
 });

@@ -96,7 +96,12 @@ export function Viewfinder({
 const styles = StyleSheet.create({
   viewfinder: { flex: 1, paddingHorizontal: spacing.lg, backgroundColor: darkColors.background },
   toolbar: { flexDirection: 'row', gap: spacing.sm },
-  button: { borderRadius: radii.pill, backgroundColor: SCRIM_COLOR },
+  button: {
+    borderWidth: 1,
+    borderColor: darkColors.headerButton,
+    borderRadius: radii.pill,
+    backgroundColor: SCRIM_COLOR,
+  },
   closeButton: { marginRight: 'auto' },
   selectedButton: { backgroundColor: darkColors.onHeader },
   aboveFrame: { flex: 1, pointerEvents: 'none' },
