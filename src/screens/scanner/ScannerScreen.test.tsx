@@ -3,10 +3,12 @@ import {
   advanceClock,
   pressButton,
   renderApp,
+  restartApp,
   runAndFlush,
   suspendApp,
 } from '../../../test/renderApp';
 import { listScanValues, openScanner, scanCode } from '../../../test/scanner';
+import { updateSettings } from '../../database/repositories/settings';
 
 let adapters;
 let camera;
@@ -109,6 +111,17 @@ describe('camera', () => {
     expect(camera.isTorchOn()).toBe(false);
     expect(camera.isActive()).toBe(true);
   });
+});
+
+test('keeps the camera stopped under the lock screen', async () => {
+  await updateSettings(adapters.database, { lockEnabled: true });
+  await restartApp(adapters);
+  await openScanner();
+
+  adapters.authenticator.result = 'cancelled';
+  await suspendApp(adapters, 61_000);
+
+  expect(camera.isActive()).toBe(false);
 });
 
 describe('detection', () => {

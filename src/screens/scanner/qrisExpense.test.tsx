@@ -5,7 +5,7 @@ import { advanceClock, pressButton, renderApp, selectOption } from '../../../tes
 import { listScanValues, openScanner, scanCode } from '../../../test/scanner';
 import { pressDigits } from '../../../test/transactionEditor';
 
-const PHARMACY_QRIS = buildQris({ 51: undefined, 54: '5000', 59: 'Apotek Sehat' });
+const PARKING_QRIS = buildQris({ 51: undefined, 54: '5000', 59: 'Parkir Braga' });
 
 let adapters;
 
@@ -80,8 +80,8 @@ test('records and remembers nothing when cancelled', async () => {
 test('prefills the category and wallet last used for that merchant', async () => {
   await openExpenseEditor(buildQris());
   await saveExpense('Food & drink', 'Bank');
-  await openExpenseEditor(PHARMACY_QRIS);
-  await saveExpense('Health', 'Cash');
+  await openExpenseEditor(PARKING_QRIS);
+  await saveExpense('Transport', 'Cash');
 
   await openExpenseEditor(buildQris({ 54: '30000' }));
 
