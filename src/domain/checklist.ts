@@ -94,12 +94,17 @@ export function splitItem(
     };
   }
 
-  const [firstLine = { text: '', done: false }, ...pastedLines] = parseLines(text);
-  const firstItem = { ...item, text: firstLine.text, done: item.done || firstLine.done };
-  const pastedItems = pastedLines.map(line => createItem(line));
-  const lastItem = pastedItems.at(-1) ?? firstItem;
+  const lines = parseLines(text);
+  const ownIndex = Math.max(
+    lines.findIndex(line => line.text === item.text.trim()),
+    0,
+  );
+  const items = lines.map((line, index) =>
+    index === ownIndex ? { ...item, ...line, done: item.done || line.done } : createItem(line),
+  );
+  const lastItem = items.pop() ?? { ...item, text: '' };
   return {
-    items: [firstItem, ...pastedItems],
+    items: [...items, lastItem],
     caret: { itemId: lastItem.id, index: lastItem.text.length },
   };
 }

@@ -7,8 +7,8 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { canConvertToChecklist, convertToChecklist } from '../../domain/noteModes';
-import { createTextContent } from '../../domain/notes';
-import { useLoadNoteForEditingQuery, useRestoreNoteMutation } from '../../state/api/notesApi';
+import { createTextContent, NOTE_RETENTION_DAYS } from '../../domain/notes';
+import { useLoadNoteForEditingQuery } from '../../state/api/notesApi';
 import type { ScreenProps } from '../../types/navigation';
 import type { NoteContent } from '../../types/note';
 import { NoteEditor } from './components/NoteEditor';
@@ -24,15 +24,7 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'
   const noteQuery = useLoadNoteForEditingQuery(
     noteId === undefined ? skipToken : { id: noteId, routeKey: route.key },
   );
-  const [restoreNote] = useRestoreNoteMutation();
   const note = noteId === undefined ? null : noteQuery.currentData;
-
-  async function handleRestore(id: string): Promise<void> {
-    const { error } = await restoreNote(id);
-    if (!error && navigation.isFocused()) {
-      noteQuery.refetch();
-    }
-  }
 
   if (noteId === undefined || note?.deletedAt === null) {
     return (
@@ -55,12 +47,8 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'
             icon="document-text-outline"
             badgeIcon="trash"
             title={t('notes.missingTitle')}
-            message={t(note ? 'notes.restorableMessage' : 'notes.purgedMessage')}
-            action={
-              note
-                ? { label: t('notes.restore'), onPress: () => handleRestore(note.id) }
-                : { label: t('common.close'), onPress: navigation.goBack }
-            }
+            message={t('notes.trash.retention', { dayCount: NOTE_RETENTION_DAYS })}
+            action={{ label: t('common.close'), onPress: navigation.goBack }}
           />
         )}
       </ScrollContent>

@@ -36,8 +36,6 @@ export const notes = {
   restore: 'Restore',
   restored: 'Note restored',
   missingTitle: 'This note was deleted',
-  restorableMessage: 'Restore it to read or change it.',
-  purgedMessage: 'It is no longer on this phone.',
 
   checklist: 'Checklist',
   item: 'List item',

@@ -38,8 +38,6 @@ export const notes: typeof en.notes = {
   restore: 'Pulihkan',
   restored: 'Catatan dipulihkan',
   missingTitle: 'Catatan ini sudah dihapus',
-  restorableMessage: 'Pulihkan dulu untuk membaca atau mengubahnya.',
-  purgedMessage: 'Catatannya sudah tidak ada di HP ini.',
 
   checklist: 'Daftar centang',
   item: 'Item daftar',
@@ -60,7 +58,7 @@ export const notes: typeof en.notes = {
 
   trash: {
     title: 'Baru dihapus',
-    retention: 'Catatan yang dihapus disimpan di sini selama {{dayCount}} hari.',
+    retention: 'Catatan terhapus disimpan selama {{dayCount}} hari.',
     emptyTitle: 'Tidak ada catatan terhapus',
     daysLeft_one: 'Sisa {{count}} hari',
     daysLeft_other: 'Sisa {{count}} hari',
@@ -68,7 +66,7 @@ export const notes: typeof en.notes = {
     purgeTitle: 'Hapus catatan ini selamanya?',
     purgeMessage: '“{{title}}” tidak bisa dipulihkan lagi.',
     purgeAll: 'Hapus semua',
-    purgeAllTitle: 'Hapus semuanya selamanya?',
-    purgeAllMessage: 'Catatan di Baru dihapus tidak bisa dipulihkan lagi.',
+    purgeAllTitle: 'Kosongkan daftar ini?',
+    purgeAllMessage: 'Semua catatan di sini tidak akan bisa dipulihkan lagi.',
   },
 };

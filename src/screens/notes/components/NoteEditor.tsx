@@ -1,8 +1,10 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FormContent } from '../../../components/layout/FormContent';
 import { Screen } from '../../../components/layout/Screen';
 import { hasPrice } from '../../../domain/checklist';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import type { Note, NoteContent } from '../../../types/note';
 import { useDeletionToast } from '../hooks/useDeletionToast';
 import { useDraftSelector, useNoteDraft } from '../hooks/useNoteDraft';
@@ -28,6 +30,10 @@ export function NoteEditor({ note, initialContent }: NoteEditorProps): ReactElem
   const checklistRef = useRef<ChecklistHandle>(null);
   const isChecklist = useDraftSelector(draft, state => state.content.isChecklist);
   const hasPrices = useDraftSelector(draft, state => state.content.items.some(hasPrice));
+  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  // On a small phone the footer and the keyboard together would cover the focused row.
+  const hasFooter = isChecklist && hasPrices && !(isShortWindow && isKeyboardVisible);
 
   async function handleDelete(): Promise<void> {
     if ((await draft.deleteNote(note)) === 'deleted') {
@@ -38,7 +44,7 @@ export function NoteEditor({ note, initialContent }: NoteEditorProps): ReactElem
   return (
     <Screen>
       <NoteEditorHeader draft={draft} onDelete={handleDelete} />
-      <FormContent footer={isChecklist && hasPrices && <ChecklistFooter draft={draft} />}>
+      <FormContent footer={hasFooter && <ChecklistFooter draft={draft} />}>
         <TitleField
           draft={draft}
           onSubmit={() => (isChecklist ? checklistRef : bodyRef).current?.focus()}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { MenuSheet, type MenuAction } from '../../../components/modals/MenuSheet';
 import { showWarningToast } from '../../../components/modals/toasts';
@@ -41,11 +40,6 @@ export function NoteEditorHeader({ draft, onDelete }: NoteEditorHeaderProps): Re
     }
   }
 
-  function handleOpenMenu(): void {
-    Keyboard.dismiss();
-    menu.open();
-  }
-
   const textActions: MenuAction[] = [
     {
       title: t('notes.shareAsText'),
@@ -77,7 +71,7 @@ export function NoteEditorHeader({ draft, onDelete }: NoteEditorHeaderProps): Re
               variant="header"
               icon="ellipsis-horizontal"
               label={t('common.moreOptions')}
-              onPress={handleOpenMenu}
+              onPress={menu.open}
             />
           </>
         }

@@ -17,7 +17,7 @@ const INDICATORS = {
   blank: null,
   emptied: null,
   deleted: null,
-  pending: { icon: 'ellipsis-horizontal', color: 'onHeaderMuted', labelKey: 'notes.saving' },
+  pending: { icon: null, color: 'onHeaderMuted', labelKey: 'notes.saving' },
   saved: { icon: 'checkmark', color: 'onHeaderMuted', labelKey: 'notes.saved' },
   failed: UNSAVED,
   tooLong: UNSAVED,
@@ -29,7 +29,7 @@ export function SaveIndicator({ draft }: { draft: NoteDraft }): ReactElement | n
   return (
     indicator && (
       <View style={styles.indicator}>
-        <Icon name={indicator.icon} size={14} color={indicator.color} />
+        {indicator.icon && <Icon name={indicator.icon} size={14} color={indicator.color} />}
         <Text
           variant="caption"
           color={indicator.color}
@@ -45,11 +45,6 @@ export function SaveIndicator({ draft }: { draft: NoteDraft }): ReactElement | n
 }
 
 const styles = StyleSheet.create({
-  indicator: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.xs,
-  },
+  indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
 });

@@ -1,0 +1,81 @@
+import { expect, test } from '../support/fixtures';
+import { swipeLeft } from '../support/swipeLeft';
+
+const getItemInputs = app => app.getByRole('textbox', 'List item');
+const getItemTexts = app =>
+  getItemInputs(app).evaluateAll(inputs => inputs.map(input => input.value));
+
+async function captureNote(app, text) {
+  await app.enterText('Quick note', text);
+  await app.page.keyboard.press('Enter');
+  await expect(app.getByRole('button', text)).toBeVisible();
+}
+
+test.beforeEach(({ app }) => app.launch());
+
+test('an autosaved note survives a reload', async ({ app }) => {
+  await app.pressPrimaryAction('Notes');
+  await app.enterText('Note', 'buy eggs');
+  await expect(app.getByText('Saved')).toBeVisible();
+
+  await app.restart();
+
+  await expect(app.getByRole('button', 'buy eggs')).toBeVisible();
+});
+
+test('a swiped note returns with Undo', async ({ app }) => {
+  await captureNote(app, 'Call Budi');
+  await swipeLeft(app.getByRole('button', 'Call Budi'));
+  await expect(app.getByText('No notes yet')).toBeVisible();
+
+  await app.pressButton('Undo');
+
+  await expect(app.getByRole('button', 'Call Budi')).toBeInViewport({ ratio: 1 });
+});
+
+test('the list loads its second page on scroll', async ({ app, page }) => {
+  await page.evaluate(() =>
+    window.previewControls.adapters.database.execute(
+      `WITH RECURSIVE series (value) AS (SELECT 1 UNION ALL SELECT value + 1 FROM series LIMIT 45)
+       INSERT INTO notes (id, title, body, isChecklist, items, pinned, createdAt, updatedAt, searchText)
+       SELECT value, 'Note ' || value, '', 0, '[]', 0, value, value, '' FROM series`,
+    ),
+  );
+  await app.restart();
+  await app.getByRole('button', 'Note 45').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app.getByRole('button', 'Note 1')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 20_000 });
+});
+
+test('the focus follows Return and Backspace through a checklist', async ({ app, page }) => {
+  await app.pressButton('New checklist');
+  await expect(getItemInputs(app)).toBeFocused();
+
+  await page.keyboard.type('Eggs\nRice\n');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.type(' 5 kg');
+
+  expect(await getItemTexts(app)).toEqual(['Eggs', 'Rice 5 kg']);
+});
+
+test('the caret is at the start of an item that Return splits off', async ({ app, page }) => {
+  await app.pressButton('New checklist');
+  await getItemInputs(app).pressSequentially('Eggs C');
+
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.type('\nVitamin ');
+
+  expect(await getItemTexts(app)).toEqual(['Eggs', 'Vitamin C']);
+});
+
+test('the price field takes the focus when its sheet opens', async ({ app }) => {
+  await app.pressButton('New checklist');
+  await app.enterText('List item', 'Eggs');
+
+  await app.pressButton('Add a price for Eggs');
+
+  await expect(app.getByRole('textbox', 'Price')).toBeFocused();
+});
