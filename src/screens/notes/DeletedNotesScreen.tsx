@@ -19,11 +19,12 @@ import {
   usePurgeDeletedNotesMutation,
 } from '../../state/api/notesApi';
 import { spacing } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
 import type { DeletedNoteSummary } from '../../types/note';
 import { DeletedNoteMenu } from './components/DeletedNoteMenu';
 import { NoteCard } from './components/NoteCard';
 
-export function DeletedNotesScreen(): ReactElement {
+export function DeletedNotesScreen({ navigation }: ScreenProps<'DeletedNotes'>): ReactElement {
   const { t } = useTranslation();
   const padding = useContentPadding();
   const now = useCurrentTime(HOUR_MS);
@@ -65,6 +66,7 @@ export function DeletedNotesScreen(): ReactElement {
       badgeIcon="checkmark"
       title={t('notes.trash.emptyTitle')}
       message={retentionMessage}
+      action={{ label: t('notes.trash.backToNotes'), onPress: navigation.goBack }}
     />
   );
 

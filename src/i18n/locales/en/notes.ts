@@ -58,6 +58,7 @@ export const notes = {
     title: 'Recently deleted',
     retention: 'Deleted notes stay here for {{dayCount}} days.',
     emptyTitle: 'No deleted notes',
+    backToNotes: 'Back to notes',
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
     purge: 'Delete for good',

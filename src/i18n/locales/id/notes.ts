@@ -44,7 +44,7 @@ export const notes: typeof en.notes = {
   addItem: 'Tambah item',
   removeItem: 'Hapus {{name}}',
   ticked: 'Dicentang ({{tickedCount}})',
-  untickAll: 'Hapus semua centang',
+  untickAll: 'Lepas semua centang',
   tooManyItems: 'Satu daftar maksimal {{maximum}} item, jadi tidak ada yang ditambahkan.',
   tooManyLines: 'Satu daftar maksimal {{maximum}} item. Baris catatan ini lebih dari itu.',
 
@@ -60,6 +60,7 @@ export const notes: typeof en.notes = {
     title: 'Baru dihapus',
     retention: 'Catatan terhapus disimpan selama {{dayCount}} hari.',
     emptyTitle: 'Tidak ada catatan terhapus',
+    backToNotes: 'Kembali ke catatan',
     daysLeft_one: 'Sisa {{count}} hari',
     daysLeft_other: 'Sisa {{count}} hari',
     purge: 'Hapus selamanya',

@@ -11,7 +11,7 @@ import type { ChecklistActions } from '../hooks/useChecklistEditing';
 import { ChecklistInput } from './ChecklistInput';
 import { PriceButton } from './PriceButton';
 
-const MIN_INPUT_WIDTH = 88;
+const MIN_INPUT_WIDTH = 112;
 
 interface ChecklistRowProps {
   item: ChecklistItem;
