@@ -12,7 +12,7 @@ export const statistics: typeof en.statistics = {
   thisMonth: 'Ke bulan ini',
   emptyTitle: 'Belum ada grafik',
   emptyMessage: 'Catat pemasukan dan pengeluaran {{month}} untuk melihat ke mana uangmu pergi.',
-  categoryTitle: { expense: 'Ke mana saja', income: 'Dari mana saja' },
+  categoryTitle: { expense: 'Ke mana', income: 'Dari mana' },
   total: { expense: 'Keluar', income: 'Masuk' },
   categorySummary: {
     expense: 'Pengeluaran {{total}}. Porsi terbesar adalah {{category}}, {{share}}.',
