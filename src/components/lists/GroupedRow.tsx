@@ -23,5 +23,13 @@ const useStyles = createThemedStyles(colors => ({
   row: { overflow: 'hidden', backgroundColor: colors.surface },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
+  // Outside the layout, because FlashList ignores a height change of 1 dp in a recycled row.
+  divider: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: 0,
+    left: spacing.lg,
+    height: 1,
+    backgroundColor: colors.border,
+  },
 }));
