@@ -54,5 +54,5 @@ export function RepeatField(): ReactElement {
 
 const styles = StyleSheet.create({
   options: { columnGap: spacing.xs },
-  option: { flexGrow: 1, paddingHorizontal: spacing.sm - 1 },
+  option: { flexGrow: 1, maxWidth: '50%', paddingHorizontal: spacing.sm - 1 },
 });

@@ -115,7 +115,7 @@ describe('a monthly bill due today', () => {
 
     await suspendApp(adapters, DAY_MS);
 
-    expect(screen.getByText('Overdue')).toBeOnTheScreen();
+    expect(screen.getByText('Overdue · Yesterday')).toBeOnTheScreen();
   });
 
   test('is skipped without an expense', async () => {
