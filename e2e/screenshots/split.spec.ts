@@ -46,7 +46,7 @@ test('equal split', async ({ app, captureScreen }) => {
 
   await app.enterText(app.t('split.lines.tax'), '10');
   await app.enterText(app.t('split.lines.subtotal'), '100000');
-  await app.pressButton(app.t('split.people.increment'));
+  await app.pressButton(app.t('split.people.add'));
   await captureScreen('split-equal');
 
   await app.pressButton(app.t('common.save'));

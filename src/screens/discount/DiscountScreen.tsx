@@ -145,6 +145,6 @@ export function DiscountScreen({ navigation }: ScreenProps<'Discount'>): ReactEl
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   taxRow: { alignItems: 'flex-start', rowGap: 0 },
-  taxField: { flexGrow: 1, flexBasis: 96 },
-  taxChips: { flexGrow: 2, flexBasis: 196, marginTop: 6 },
+  taxField: { flexGrow: 1, flexBasis: 82 },
+  taxChips: { flexGrow: 2, flexBasis: 172, marginTop: 6 },
 });

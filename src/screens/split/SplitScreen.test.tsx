@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createSeededAdapters } from '../../../test/factories';
 import { enterText, flushFrames, pressButton, selectTab } from '../../../test/renderApp';
-import { createSplit, listSplits } from '../../../test/splits';
+import { createItem, createSplit, listSplits } from '../../../test/splits';
 import { listShareLabels, renderSavedSplit, renderSplitBill } from '../../../test/splitScreens';
 
 let adapters;
@@ -54,7 +54,7 @@ describe('people', () => {
   test('can be named', async () => {
     await renderBill();
 
-    await pressButton('Edit Person 2');
+    await pressButton('Names');
     await enterText('Person 2', ' Dewi ');
     await pressButton('Done');
 
@@ -63,23 +63,43 @@ describe('people', () => {
 
   test('keep their numbers when another is removed', async () => {
     await renderBill();
-    await pressButton('More people');
+    await pressButton('Add person');
 
-    await pressButton('Edit Person 2');
+    await pressButton('Names');
     await pressButton('Remove Person 2');
     await pressButton('Done');
 
     expect(listShareLabels()).toEqual(['Me, Rp50,000', 'Person 3, Rp50,000']);
   });
 
+  test('can be added and named in one visit to the sheet', async () => {
+    await renderBill();
+
+    await pressButton('Names');
+    await pressButton('Add person');
+    await enterText('Person 3', 'Rizky');
+    await pressButton('Done');
+
+    expect(listShareLabels()).toContain('Rizky, Rp33,333');
+  });
+
   test('are at least two', async () => {
     await renderBill();
 
-    expect(screen.getByRole('button', { name: 'Fewer people' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Remove last person' })).toBeDisabled();
   });
 
-  test('are at most 20', async () => {
+  test('are at most 20 in an equal split', async () => {
     await createSplit(adapters, { names: Array(20).fill('') });
+    await renderSavedSplit(adapters);
+
+    await pressButton('Edit');
+
+    expect(screen.getByRole('button', { name: 'Add person' })).toBeDisabled();
+  });
+
+  test('are at most 20 in a split by item', async () => {
+    await createSplit(adapters, { names: Array(20).fill(''), items: [createItem(10_000, [0])] });
     await renderSavedSplit(adapters);
     await pressButton('Edit');
 

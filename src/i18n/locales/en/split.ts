@@ -29,8 +29,8 @@ export const split = {
     edit: 'Edit {{name}}',
     remove: 'Remove {{name}}',
     more: '+{{hiddenCount}} more',
-    increment: 'More people',
-    decrement: 'Fewer people',
+    names: 'Names',
+    removeLast: 'Remove last person',
   },
   items: {
     title: 'Items on the bill',

@@ -31,8 +31,8 @@ export const split: typeof en.split = {
     edit: 'Ubah {{name}}',
     remove: 'Hapus {{name}}',
     more: '+{{hiddenCount}} lagi',
-    increment: 'Tambah jumlah orang',
-    decrement: 'Kurangi jumlah orang',
+    names: 'Nama',
+    removeLast: 'Hapus orang terakhir',
   },
   items: {
     title: 'Item di tagihan',

@@ -47,5 +47,5 @@ export function PercentChips({
 const styles = StyleSheet.create({
   // The vertical padding holds the chips' hit slop, which a ScrollView would clip.
   chips: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
-  chip: { flexGrow: 1, minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  chip: { flexGrow: 1, minWidth: sizes.touchTarget - spacing.xs, paddingHorizontal: 2 },
 });

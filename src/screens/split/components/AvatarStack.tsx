@@ -29,5 +29,10 @@ export function AvatarStack({ people }: { people: LabelledPerson[] }): ReactElem
 
 const useStyles = createThemedStyles(colors => ({
   stack: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.sm },
-  ring: { marginLeft: -6, padding: 2, borderRadius: radii.pill, backgroundColor: colors.surface },
+  ring: {
+    marginLeft: -spacing.xs,
+    padding: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -4,8 +4,10 @@ import { StyleSheet } from 'react-native';
 import { AmountField } from '../../../components/forms/AmountField';
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { PercentField } from '../../../components/forms/PercentField';
+import { WrapRow } from '../../../components/layout/WrapRow';
 import { Card } from '../../../components/ui/Card';
 import { TextButton } from '../../../components/ui/TextButton';
+import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { spacing } from '../../../theme';
 import type { SplitPerson } from '../../../types/split';
@@ -13,6 +15,7 @@ import type { SplitAmountErrors } from '../evaluateSplitDraft';
 import type { SplitDraft, SplitDraftAction, SplitFieldName } from '../splitDraft';
 import { ItemList } from './ItemList';
 import { PeopleChips } from './PeopleChips';
+import { PeopleSheet } from './PeopleSheet';
 import { PersonCountStepper } from './PersonCountStepper';
 
 interface FieldProps {
@@ -42,6 +45,8 @@ export function BillFields({
   const [hasDeliveryFields, setHasDeliveryFields] = useState(
     texts.deliveryFee !== '' || texts.voucher !== '',
   );
+  const peopleSheet = useDisclosure();
+  const [focusedOrdinal, setFocusedOrdinal] = useState<number>();
   const hasItemList = mode === 'item' || items.length > 0;
 
   function getFieldProps(name: SplitFieldName): FieldProps {
@@ -57,20 +62,36 @@ export function BillFields({
     return { ...getFieldProps(name), errorMessage: formatAmountError(error) };
   }
 
+  function openPeopleSheet(ordinal?: number): void {
+    setFocusedOrdinal(ordinal);
+    peopleSheet.open();
+  }
+
   function handlePeopleChange(nextPeople: SplitPerson[]): void {
     dispatch({ type: 'setPeople', people: nextPeople });
   }
 
   return (
     <>
-      {!hasItemList && (
+      {hasItemList ? (
+        <>
+          <PeopleChips people={people} onChange={handlePeopleChange} onEdit={openPeopleSheet} />
+          <ItemList mode={mode} items={items} people={people} dispatch={dispatch} />
+        </>
+      ) : (
         <Card style={styles.card}>
           <AmountField {...getAmountProps('subtotal')} />
-          <PersonCountStepper people={people} onChange={handlePeopleChange} />
+          <WrapRow>
+            <PersonCountStepper people={people} onChange={handlePeopleChange} />
+            <TextButton
+              icon="create-outline"
+              label={t('split.people.names')}
+              onPress={openPeopleSheet}
+              style={styles.namesButton}
+            />
+          </WrapRow>
         </Card>
       )}
-      <PeopleChips people={people} onChange={handlePeopleChange} />
-      {hasItemList && <ItemList mode={mode} items={items} people={people} dispatch={dispatch} />}
       <Card style={styles.card}>
         <FieldRow>
           <PercentField {...getFieldProps('service')} />
@@ -91,11 +112,18 @@ export function BillFields({
           />
         )}
       </Card>
+      <PeopleSheet
+        {...peopleSheet.props}
+        people={people}
+        focusedOrdinal={focusedOrdinal}
+        onSave={handlePeopleChange}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
+  namesButton: { paddingHorizontal: spacing.xs },
   deliveryButton: { marginTop: -spacing.sm, marginBottom: -spacing.md, marginLeft: spacing.xs },
 });

@@ -1,17 +1,26 @@
-import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
 import { spacing } from '../../../theme';
 
-/** Buttons of equal width, side by side. */
-export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+interface ButtonRowProps {
+  leading?: ReactNode;
+  secondary: ComponentProps<typeof Button>;
+  primary: ComponentProps<typeof Button>;
+}
+
+/** Two buttons of equal width, with the main action under the right thumb. */
+export function ButtonRow({ leading, secondary, primary }: ButtonRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      {Children.map(children, button => button && <View style={styles.cell}>{button}</View>)}
+      {leading}
+      <Button {...secondary} variant="tonal" style={styles.button} />
+      <Button {...primary} style={styles.button} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  button: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
 });

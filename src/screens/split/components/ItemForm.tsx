@@ -1,25 +1,27 @@
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FormAmountField } from '../../../components/forms/FormAmountField';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { WrapRow } from '../../../components/layout/WrapRow';
 import { AmountLine } from '../../../components/lists/AmountLine';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { SheetForm } from '../../../components/modals/FormSheet';
-import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { readValidAmount, toAmountInput } from '../../../domain/amountInput';
 import type { MoneyFormat } from '../../../domain/numberFormat';
 import { sumAmounts } from '../../../domain/split';
 import { MAX_SPLIT_ITEM_COUNT, MAX_SPLIT_ITEM_NAME_LENGTH } from '../../../domain/splitLimits';
 import { useFormatter } from '../../../i18n/FormatterContext';
-import { spacing } from '../../../theme';
 import type { SplitItem } from '../../../types/split';
 import { createId } from '../../../utils/createId';
 import { getItemLabel, type LabelledPerson } from '../splitText';
 import { ButtonRow } from './ButtonRow';
 import { PersonPicker } from './PersonPicker';
+
+/** A longer price would be cut off beside the name, so it takes its own line. */
+const MAX_INLINE_PRICE_LENGTH = '999,999'.length;
 
 interface ItemValues extends Omit<SplitItem, 'amount'> {
   index: number;
@@ -60,7 +62,7 @@ export function ItemForm({
   const [defaultValues] = useState(() => toItemValues(items, initialIndex, moneyFormat));
   const form = useForm({ defaultValues });
   const { isDirty } = form.formState;
-  const index = useWatch({ control: form.control, name: 'index' });
+  const [index, priceText] = useWatch({ control: form.control, name: ['index', 'amountText'] });
   const { field: personIdsField } = useController({ control: form.control, name: 'personIds' });
   const storedItem = items[index];
   const hasNextItem = index + 1 < MAX_SPLIT_ITEM_COUNT;
@@ -95,45 +97,48 @@ export function ItemForm({
           amountText={formatMoney(sumAmounts(items))}
         />
       )}
-      <ButtonRow>
-        <Button variant="tonal" label={t('common.done')} onPress={isDirty ? handleDone : onClose} />
-        <Button label={t('split.items.next')} isDisabled={!hasNextItem} onPress={handleNext} />
-      </ButtonRow>
+      <ButtonRow
+        leading={
+          storedItem && (
+            <IconButton
+              icon="trash-outline"
+              color="danger"
+              label={t('split.items.delete')}
+              onPress={() => onDelete(storedItem)}
+            />
+          )
+        }
+        secondary={{ label: t('common.done'), onPress: isDirty ? handleDone : onClose }}
+        primary={{ label: t('split.items.next'), isDisabled: !hasNextItem, onPress: handleNext }}
+      />
     </>
   );
 
   return (
     <SheetForm hasChanges={isDirty} footer={footer}>
-      <View style={styles.nameRow}>
+      <WrapRow style={styles.fields}>
         <FormTextField
           control={form.control}
           name="name"
           label={t('split.items.name')}
           placeholder={getItemLabel('', index, t)}
           maxCharacterCount={MAX_SPLIT_ITEM_NAME_LENGTH}
-          autoFocus={!storedItem}
+          autoFocus={defaultValues.amountText === ''}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('amountText')}
           style={styles.name}
         />
-        {storedItem && (
-          <IconButton
-            icon="trash-outline"
-            color="danger"
-            label={t('split.items.delete')}
-            onPress={() => onDelete(storedItem)}
-          />
-        )}
-      </View>
-      <FormAmountField
-        control={form.control}
-        name="amountText"
-        label={t('split.items.price')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => (hasNextItem ? handleNext() : handleDone())}
-      />
+        <FormAmountField
+          control={form.control}
+          name="amountText"
+          label={t('split.items.price')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => (hasNextItem ? handleNext() : handleDone())}
+          style={[styles.price, priceText.length > MAX_INLINE_PRICE_LENGTH && styles.fullWidth]}
+        />
+      </WrapRow>
       {people.length > 0 && (
         <>
           <SectionTitle title={t('split.items.people')} />
@@ -149,6 +154,8 @@ export function ItemForm({
 }
 
 const styles = StyleSheet.create({
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flex: 1 },
+  fields: { alignItems: 'flex-start' },
+  name: { flexGrow: 2, flexBasis: 148 },
+  price: { flexGrow: 1, flexBasis: 128 },
+  fullWidth: { flexBasis: '100%' },
 });

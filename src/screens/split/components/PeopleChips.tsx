@@ -1,15 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { showWarningToast } from '../../../components/modals/toasts';
 import { Chip } from '../../../components/ui/Chip';
 import { MAX_SPLIT_PERSON_COUNT } from '../../../domain/splitLimits';
-import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { SplitPerson } from '../../../types/split';
 import { createPerson } from '../splitDraft';
 import { labelPeople } from '../splitText';
 import { Avatar } from './Avatar';
-import { PeopleSheet } from './PeopleSheet';
 
 /** More chips would push the bill off the screen, so the rest collapse into one. */
 const MAX_CHIP_COUNT = 5;
@@ -18,20 +16,14 @@ const COLLAPSED_CHIP_COUNT = 4;
 interface PeopleChipsProps {
   people: SplitPerson[];
   onChange(people: SplitPerson[]): void;
+  onEdit(ordinal?: number): void;
 }
 
-export function PeopleChips({ people, onChange }: PeopleChipsProps): ReactElement {
+export function PeopleChips({ people, onChange, onEdit }: PeopleChipsProps): ReactElement {
   const { t } = useTranslation();
-  const sheet = useDisclosure();
-  const [focusedOrdinal, setFocusedOrdinal] = useState<number>();
   const visibleCount = people.length > MAX_CHIP_COUNT ? COLLAPSED_CHIP_COUNT : people.length;
   const visiblePeople = labelPeople(people, t).slice(0, visibleCount);
   const hiddenCount = people.length - visibleCount;
-
-  function openSheet(ordinal?: number): void {
-    setFocusedOrdinal(ordinal);
-    sheet.open();
-  }
 
   function handleAdd(): void {
     if (people.length < MAX_SPLIT_PERSON_COUNT) {
@@ -49,11 +41,11 @@ export function PeopleChips({ people, onChange }: PeopleChipsProps): ReactElemen
           label={person.label}
           accessibilityLabel={t('split.people.edit', { name: person.label })}
           leading={<Avatar person={person} size="small" />}
-          onPress={() => openSheet(person.ordinal)}
+          onPress={() => onEdit(person.ordinal)}
         />
       ))}
       {hiddenCount > 0 && (
-        <Chip label={t('split.people.more', { hiddenCount })} onPress={() => openSheet()} />
+        <Chip label={t('split.people.more', { hiddenCount })} onPress={() => onEdit()} />
       )}
       <Chip
         isSelected
@@ -61,12 +53,6 @@ export function PeopleChips({ people, onChange }: PeopleChipsProps): ReactElemen
         label={t('split.people.addShort')}
         accessibilityLabel={t('split.people.add')}
         onPress={handleAdd}
-      />
-      <PeopleSheet
-        {...sheet.props}
-        people={people}
-        focusedOrdinal={focusedOrdinal}
-        onSave={onChange}
       />
     </WrapRow>
   );

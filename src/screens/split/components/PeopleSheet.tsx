@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { FormSheet, SheetForm } from '../../../components/modals/FormSheet';
 import type { OverlayProps } from '../../../components/modals/useOverlay';
-import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import {
@@ -41,15 +40,14 @@ function PeopleForm({ people, focusedOrdinal, onSave, onClose }: PeopleSheetProp
   });
 
   const footer = (
-    <ButtonRow>
-      <Button
-        variant="tonal"
-        label={t('split.people.add')}
-        isDisabled={!canAdd}
-        onPress={() => append(createPerson(fields))}
-      />
-      <Button label={t('common.done')} onPress={handleSave} />
-    </ButtonRow>
+    <ButtonRow
+      secondary={{
+        label: t('split.people.add'),
+        isDisabled: !canAdd,
+        onPress: () => append(createPerson(fields)),
+      }}
+      primary={{ label: t('common.done'), onPress: handleSave }}
+    />
   );
 
   return (

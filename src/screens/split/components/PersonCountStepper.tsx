@@ -21,7 +21,7 @@ export function PersonCountStepper({ people, onChange }: PersonCountStepperProps
       <IconButton
         icon="remove"
         color="primary"
-        label={t('split.people.decrement')}
+        label={t('split.people.removeLast')}
         isDisabled={people.length <= MIN_SPLIT_PERSON_COUNT}
         onPress={() => onChange(people.slice(0, -1))}
       />
@@ -31,7 +31,7 @@ export function PersonCountStepper({ people, onChange }: PersonCountStepperProps
       <IconButton
         icon="add"
         color="primary"
-        label={t('split.people.increment')}
+        label={t('split.people.add')}
         isDisabled={people.length >= MAX_SPLIT_PERSON_COUNT}
         onPress={() => onChange([...people, createPerson(people)])}
       />
@@ -41,11 +41,12 @@ export function PersonCountStepper({ people, onChange }: PersonCountStepperProps
 
 const useStyles = createThemedStyles(colors => ({
   stepper: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.field,
   },
-  count: { flex: 1 },
+  count: { flexGrow: 1 },
 }));

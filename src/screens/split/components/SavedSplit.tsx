@@ -7,7 +7,6 @@ import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { AmountLine } from '../../../components/lists/AmountLine';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { MenuSheet, type MenuAction } from '../../../components/modals/MenuSheet';
-import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { sumAmounts } from '../../../domain/split';
@@ -46,14 +45,17 @@ export function SavedSplit({ split, expense }: SplitWithExpense): ReactElement {
   ];
 
   const footer = (
-    <ButtonRow>
-      <Button
-        variant="tonal"
-        label={t('common.edit')}
-        onPress={() => navigation.navigate('SplitEditor', { split })}
-      />
-      <Button icon="share-outline" label={t('common.share')} onPress={() => shareSplit(split)} />
-    </ButtonRow>
+    <ButtonRow
+      secondary={{
+        label: t('common.edit'),
+        onPress: () => navigation.navigate('SplitEditor', { split }),
+      }}
+      primary={{
+        icon: 'share-outline',
+        label: t('common.share'),
+        onPress: () => shareSplit(split),
+      }}
+    />
   );
 
   return (

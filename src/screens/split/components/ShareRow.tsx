@@ -36,7 +36,7 @@ export function ShareRow({ split, person, subtitle, checkbox }: ShareRowProps): 
             title={person.label}
             subtitle={subtitle}
             amount={share ? formatMoney(share.amount) : MISSING_AMOUNT_TEXT}
-            leading={!checkbox && <Avatar person={person} />}
+            leading={!checkbox && <Avatar person={person} size="small" />}
             trailing={share && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />}
             aria-expanded={isExpanded}
             onPress={share && (() => setIsExpanded(!isExpanded))}

@@ -22,7 +22,7 @@ import { createEmptyDraft, hasSameInput, reduceSplitDraft, toSplitDraft } from '
 import { labelPeople } from '../splitText';
 import { BillFields } from './BillFields';
 import { ButtonRow } from './ButtonRow';
-import { EditorTotal } from './EditorTotal';
+import { EditorFooter } from './EditorFooter';
 import { ExpenseRow } from './ExpenseRow';
 import { ShareRow } from './ShareRow';
 import { TitleSheet } from './TitleSheet';
@@ -70,28 +70,23 @@ export function SplitEditor({ splitId, stored }: SplitEditorProps): ReactElement
   }
 
   const footer = (
-    <>
-      <EditorTotal split={split} itemsError={itemsError} isSubmitted={isSubmitted} />
+    <EditorFooter split={split} itemsError={itemsError} isSubmitted={isSubmitted}>
       {stored ? (
         <Button
           label={t('split.saveChanges')}
           onPress={() => submitDraft(async record => setIsFinished(await saveSplit(record)))}
         />
       ) : (
-        <ButtonRow>
-          <Button
-            variant="tonal"
-            label={t('common.save')}
-            onPress={() => submitDraft(titleSheet.open)}
-          />
-          <Button
-            icon="share-outline"
-            label={t('common.share')}
-            onPress={() => submitDraft(shareSplit)}
-          />
-        </ButtonRow>
+        <ButtonRow
+          secondary={{ label: t('common.save'), onPress: () => submitDraft(titleSheet.open) }}
+          primary={{
+            icon: 'share-outline',
+            label: t('common.share'),
+            onPress: () => submitDraft(shareSplit),
+          }}
+        />
       )}
-    </>
+    </EditorFooter>
   );
 
   return (

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1 },
   line: { justifyContent: 'space-between', rowGap: 0 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
 });

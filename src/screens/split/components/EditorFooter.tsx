@@ -1,25 +1,36 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FieldError } from '../../../components/forms/FieldError';
 import { AmountLine } from '../../../components/lists/AmountLine';
 import { MAX_AMOUNT } from '../../../domain/money';
 import { sumAmounts } from '../../../domain/split';
 import { MAX_SPLIT_ITEM_COUNT } from '../../../domain/splitLimits';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { COMPACT_FONT_SCALE } from '../../../theme';
 import type { CalculatedSplit } from '../../../types/split';
 import type { ItemsError } from '../evaluateSplitDraft';
 
-interface EditorTotalProps {
+interface EditorFooterProps {
   split: CalculatedSplit | null;
   itemsError: ItemsError | null;
   isSubmitted: boolean;
+  /** The buttons. On a small phone they make way for the field above the keyboard. */
+  children: ReactNode;
 }
 
-/** The live total or, as the field at fault may be scrolled out of sight, the reason that there is none. */
-export function EditorTotal({ split, itemsError, isSubmitted }: EditorTotalProps): ReactElement {
+/** Shows the live total, or why there is none: the invalid field may be scrolled out of view. */
+export function EditorFooter({
+  split,
+  itemsError,
+  isSubmitted,
+  children,
+}: EditorFooterProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const hasInvalidItems = itemsError !== null && itemsError !== 'empty';
   const limits = { maxCount: MAX_SPLIT_ITEM_COUNT, maxAmount: formatMoney(MAX_AMOUNT) };
   return (
@@ -40,6 +51,7 @@ export function EditorTotal({ split, itemsError, isSubmitted }: EditorTotalProps
           maxFontSizeMultiplier: COMPACT_FONT_SCALE,
         }}
       />
+      {!(isShortWindow && isKeyboardVisible) && children}
     </>
   );
 }
