@@ -75,17 +75,19 @@ export function Viewfinder({
       <View style={styles.aboveFrame} />
       <ScanFrame />
       <View style={styles.belowFrame}>
-        <View style={styles.hint}>
-          <Text
-            variant="label"
-            color="onHeader"
-            align="center"
-            role="heading"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {t('scanner.hint')}
-          </Text>
-        </View>
+        {cameraProps.isActive && (
+          <View style={styles.hint}>
+            <Text
+              variant="label"
+              color="onHeader"
+              align="center"
+              role="heading"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {t('scanner.hint')}
+            </Text>
+          </View>
+        )}
         {children}
       </View>
     </View>
