@@ -18,7 +18,7 @@ interface RowItem {
   isLast: boolean;
 }
 
-export type HistoryItem = DayItem | RowItem;
+export type HistoryItem = DayItem | RowItem | { kind: 'padding'; key: string };
 
 /** Flattens pages into list items, with one heading for a day even when it spans pages. */
 export function buildHistoryItems(pages: HistoryPage[]): HistoryItem[] {

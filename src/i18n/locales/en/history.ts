@@ -5,8 +5,6 @@ export const history = {
   entries: 'Entries',
   filters: { range: 'Period', type: 'Type', walletId: 'Wallet', categoryId: 'Category' },
   removeFilter: 'Remove filter: {{value}}',
-  previousYear: 'Previous year',
-  nextYear: 'Next year',
   wholeYear: 'All of {{year}}',
   dateRange: 'Or pick your own dates',
   firstDay: 'From {{date}}',

@@ -7,7 +7,7 @@ export const categories: typeof en.categories = {
   save: 'Simpan kategori',
   delete: 'Hapus kategori',
   deleted: 'Kategori dihapus',
-  duplicateName: 'Kamu sudah punya kategori dengan nama ini',
+  duplicateName: 'Nama ini sudah dipakai kategori lain',
   lastOfKind: {
     expense: 'Ini satu-satunya kategori pengeluaranmu, jadi tidak bisa dihapus.',
     income: 'Ini satu-satunya kategori pemasukanmu, jadi tidak bisa dihapus.',

@@ -1,12 +1,10 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../../components/layout/QueryFallback';
-import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { useContentPadding } from '../../../components/layout/useContentPadding';
 import { GroupedRow } from '../../../components/lists/GroupedRow';
 import { TransactionRow } from '../../../components/lists/TransactionRow';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import {
   MAX_HISTORY_PAGE_COUNT,
   useGetFilterTotalsQuery,
@@ -14,10 +12,11 @@ import {
 } from '../../../state/api/historyApi';
 import { spacing } from '../../../theme';
 import type { TransactionFilter } from '../../../types/transaction';
-import { NoTransactions } from '../../wallet/components/NoTransactions';
 import { useOpenTransaction } from '../../wallet/hooks/useOpenTransaction';
-import { buildHistoryItems, type HistoryItem } from '../historyItems';
+import type { HistoryItem } from '../historyItems';
+import { useHistoryItems } from '../hooks/useHistoryItems';
 import { DayHeading } from './DayHeading';
+import { EmptyHistory } from './EmptyHistory';
 import { FilterTotalsCard } from './FilterTotalsCard';
 
 /** Distance from either end of the list at which the adjacent page loads, in list heights. */
@@ -46,7 +45,7 @@ export const HistoryList = memo(function HistoryListView({
   const totalsQuery = useGetFilterTotalsQuery(filter);
   const pagesQuery = useListHistoryInfiniteQuery(filter);
   const { data, hasNextPage, hasPreviousPage, fetchNextPage, fetchPreviousPage } = pagesQuery;
-  const items = useMemo(() => buildHistoryItems(data?.pages ?? []), [data]);
+  const items = useHistoryItems(data?.pages);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0 });
@@ -60,14 +59,24 @@ export const HistoryList = memo(function HistoryListView({
   }, [data, hasPreviousPage, fetchPreviousPage]);
 
   const renderItem: ListRenderItem<HistoryItem> = useCallback(
-    ({ item }) =>
-      item.kind === 'day' ? (
-        <DayHeading dayStart={item.dayStart} net={item.net} />
-      ) : (
-        <GroupedRow isFirst={item.isFirst} isLast={item.isLast}>
-          <TransactionRow transaction={item.transaction} isGroupedByDay onPress={openTransaction} />
-        </GroupedRow>
-      ),
+    ({ item }) => {
+      switch (item.kind) {
+        case 'day':
+          return <DayHeading dayStart={item.dayStart} net={item.net} />;
+        case 'row':
+          return (
+            <GroupedRow isFirst={item.isFirst} isLast={item.isLast}>
+              <TransactionRow
+                transaction={item.transaction}
+                isGroupedByDay
+                onPress={openTransaction}
+              />
+            </GroupedRow>
+          );
+        case 'padding':
+          return null;
+      }
+    },
     [openTransaction],
   );
 
@@ -78,19 +87,10 @@ export const HistoryList = memo(function HistoryListView({
   }
   if (items.length === 0) {
     return (
-      <ScrollContent>
-        {Object.values(filter).some(Boolean) ? (
-          <EmptyState
-            icon="receipt-outline"
-            badgeIcon="search"
-            title={t('history.noResultsTitle')}
-            message={t('history.noResultsMessage')}
-            action={{ label: t('history.clearFilters'), onPress: onClearFilter }}
-          />
-        ) : (
-          <NoTransactions />
-        )}
-      </ScrollContent>
+      <EmptyHistory
+        isFiltered={Object.values(filter).some(Boolean)}
+        onClearFilter={onClearFilter}
+      />
     );
   }
   return (

@@ -6,7 +6,7 @@ import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { TransactionRow } from '../../../components/lists/TransactionRow';
 import type { TransactionSummary } from '../../../types/transaction';
 import { useOpenTransaction } from '../hooks/useOpenTransaction';
-import { NoTransactions } from './NoTransactions';
+import { FirstTransactionCard } from './FirstTransactionCard';
 
 interface LatestTransactionsProps {
   transactions: TransactionSummary[];
@@ -17,7 +17,7 @@ export function LatestTransactions({ transactions }: LatestTransactionsProps): R
   const navigation = useNavigation();
   const openTransaction = useOpenTransaction();
   if (transactions.length === 0) {
-    return <NoTransactions isCompact />;
+    return <FirstTransactionCard />;
   }
   return (
     <>

@@ -14,13 +14,19 @@ interface WalletRowsProps {
 export function WalletRows({ wallets, onPress }: WalletRowsProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+
+  function getSubtitle({ name, type }: WalletWithBalance): string | undefined {
+    const typeName = t(`wallet.types.${type}`);
+    return typeName === name ? undefined : typeName;
+  }
+
   return (
     <RowGroup>
       {wallets.map(wallet => (
         <ListRow
           key={wallet.id}
           title={wallet.name}
-          subtitle={t(`wallet.types.${wallet.type}`)}
+          subtitle={getSubtitle(wallet)}
           icon={WALLET_TYPE_ICONS[wallet.type]}
           iconTint={wallet.color}
           amount={formatMoney(wallet.balance)}
