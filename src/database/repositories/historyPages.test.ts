@@ -1,0 +1,91 @@
+import { createSeededAdapters, createTransaction, createWallet } from '../../../test/factories';
+import { FIRST_PAGE_POSITION, getHistoryPage } from './historyPages';
+import { deleteTransaction } from './transactions';
+
+const PAGE_SIZE = 2;
+const JANUARY_7 = Date.UTC(2027, 0, 7);
+const JANUARY_8 = Date.UTC(2027, 0, 8);
+
+let adapters;
+
+// Rows b, c and d have the same time, so only the id orders them.
+beforeEach(async () => {
+  adapters = await createSeededAdapters();
+  const midnight = new Date(2027, 0, 8).getTime();
+  await createTransaction(adapters, { id: 'e', amount: 1 });
+  await createTransaction(adapters, { id: 'd', amount: 20, occurredAt: midnight });
+  await createTransaction(adapters, { id: 'c', amount: 300, occurredAt: midnight });
+  await createTransaction(adapters, {
+    id: 'b',
+    amount: 4_000,
+    occurredAt: midnight,
+    type: 'income',
+  });
+  await createTransaction(adapters, { id: 'a', amount: 50_000, occurredAt: midnight - 1 });
+});
+
+const getPage = (position, filter = {}) =>
+  getHistoryPage(adapters.database, filter, position, PAGE_SIZE);
+
+/** Follows the position named `link` until there is none. */
+async function listPages(position, link) {
+  const page = await getPage(position);
+  return page[link] ? [page, ...(await listPages(page[link], link))] : [page];
+}
+
+const joinIds = page => page.transactions.map(row => row.id).join('');
+
+test('paging forwards lists each row once', async () => {
+  const pages = await listPages(FIRST_PAGE_POSITION, 'nextPosition');
+
+  expect(pages.map(joinIds)).toEqual(['ed', 'cb', 'a']);
+});
+
+test('paging backwards lists each row once, including a new one', async () => {
+  const lastPage = (await listPages(FIRST_PAGE_POSITION, 'nextPosition')).at(-1);
+  await createTransaction(adapters, { id: 'f' });
+
+  const pages = await listPages(lastPage.previousPosition, 'previousPosition');
+
+  expect(pages.map(joinIds)).toEqual(['cb', 'ed', 'f']);
+});
+
+test('a page that was loaded backwards links forwards again', async () => {
+  const lastPage = (await listPages(FIRST_PAGE_POSITION, 'nextPosition')).at(-1);
+
+  const pages = await listPages(lastPage.previousPosition, 'nextPosition');
+
+  expect(pages.map(joinIds)).toEqual(['cb', 'a']);
+});
+
+test('a position stays valid after its row is deleted', async () => {
+  const { nextPosition } = await getPage(FIRST_PAGE_POSITION);
+  await deleteTransaction(adapters.database, 'd');
+
+  expect(joinIds(await getPage(nextPosition))).toBe('cb');
+});
+
+test('a day total includes the rows on other pages', async () => {
+  const pages = await listPages(FIRST_PAGE_POSITION, 'nextPosition');
+
+  expect(pages.map(page => page.dayTotals)).toEqual([
+    { [JANUARY_8]: 3_679 },
+    { [JANUARY_8]: 3_679 },
+    { [JANUARY_7]: -50_000 },
+  ]);
+});
+
+test('a day total follows the filter', async () => {
+  const { dayTotals } = await getPage(FIRST_PAGE_POSITION, { type: 'expense' });
+
+  expect(dayTotals).toEqual({ [JANUARY_8]: -321 });
+});
+
+test('a day with only transfers has no total', async () => {
+  const bank = await createWallet(adapters);
+  await createTransaction(adapters, { type: 'transfer', toWalletId: bank.id });
+
+  const { dayTotals } = await getPage(FIRST_PAGE_POSITION, { walletId: bank.id });
+
+  expect(dayTotals).toEqual({});
+});
