@@ -67,6 +67,7 @@ test('refused files and progress', async ({ app, captureScreen }) => {
 test('about', async ({ app, captureScreen }) => {
   await app.launch();
   await app.pressButton(app.t('settings.title'));
+  await app.page.setViewportSize({ width: 320, height: 568 });
   await app.getByText(/^Bekal \d/).scrollIntoViewIfNeeded();
   await captureScreen('settings-data');
   await app.pressButton(app.t('about.title'));

@@ -10,7 +10,7 @@ export async function openSettingsRow(app: AppDriver, titleKey) {
 /** Starts on the backup screen, and returns the text of the downloaded file. */
 export async function saveBackup(app: AppDriver) {
   const download = app.page.waitForEvent('download');
-  await app.pressButton(app.t('backup.save'));
+  await app.pressButton(app.t('common.save'));
   return readFile(await (await download).path(), 'utf8');
 }
 

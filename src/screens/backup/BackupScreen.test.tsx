@@ -20,7 +20,7 @@ test('says that the file is not encrypted', async () => {
 test('shares the file, without claiming that it arrived', async () => {
   const adapters = await openBackup();
 
-  await pressButton('Share the file');
+  await pressButton('Share');
 
   expect(adapters.files.sharedFiles).toHaveLength(1);
   expect(screen.getByText('Backup shared. Check that it arrived.')).toBeOnTheScreen();
@@ -33,7 +33,7 @@ test.each([
 ])('counts calendar days in "%s"', async (expectedLabel, durationMs) => {
   const adapters = await openBackup();
 
-  await pressButton('Save the file');
+  await pressButton('Save');
   await pressButton('Back');
   await suspendApp(adapters, durationMs);
 
@@ -44,7 +44,7 @@ test('reports a failed save and records no backup', async () => {
   const adapters = await openBackup();
   adapters.files.saveFile = () => Promise.reject(new SimulatedFault('ENOSPC'));
 
-  await pressButton('Save the file');
+  await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t make the backup/);
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
@@ -54,7 +54,7 @@ test('ignores Back while the backup runs', async () => {
   const adapters = await openBackup();
   adapters.files.saveFile = () => new Promise(() => {});
 
-  await pressButton('Save the file');
+  await pressButton('Save');
   await pressButton('Back');
 
   expect(screen.getByText('Making your backup')).toBeOnTheScreen();
@@ -96,7 +96,7 @@ describe('prompt', () => {
     await openWalletAfter(30);
 
     await pressButton('Back up now');
-    await pressButton('Save the file');
+    await pressButton('Save');
     await pressButton('Back');
     await selectTab('Wallet');
 

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { FormContent } from '../../components/layout/FormContent';
 import { ProgressState } from '../../components/layout/ProgressState';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { WrapRow } from '../../components/layout/WrapRow';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { showErrorToast, showSuccessToast } from '../../components/modals/toasts';
@@ -15,7 +17,7 @@ import { PALETTE } from '../../domain/palette';
 import { useLongTask } from '../../hooks/useLongTask';
 import { exportBackup, type BackupDestination } from '../../services/backup/exportBackup';
 import { baseApi } from '../../state/api/baseApi';
-import { useAppDispatch, useSettings } from '../../state/hooks';
+import { useAppDispatch } from '../../state/hooks';
 import { RecordCountCard } from './components/RecordCountCard';
 import { useLastBackupLabel } from './hooks/useLastBackupLabel';
 
@@ -23,7 +25,6 @@ export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
   const adapters = useAdapters();
   const dispatch = useAppDispatch();
-  const hasBackup = useSettings().lastBackupAt !== null;
   const lastBackupLabel = useLastBackupLabel();
   const { percent, runTask } = useLongTask();
 
@@ -46,25 +47,27 @@ export function BackupScreen(): ReactElement {
       {percent === null ? (
         <FormContent
           footer={
-            <>
-              <Button
-                icon="download-outline"
-                label={t('backup.save')}
-                onPress={() => handleExport('save')}
-              />
+            <WrapRow>
               <Button
                 variant="tonal"
                 icon="share-social-outline"
-                label={t('backup.share')}
+                label={t('common.share')}
                 onPress={() => handleExport('share')}
+                style={styles.action}
               />
-            </>
+              <Button
+                icon="download-outline"
+                label={t('common.save')}
+                onPress={() => handleExport('save')}
+                style={styles.action}
+              />
+            </WrapRow>
           }
         >
           <RowGroup>
             <ListRow
-              icon={hasBackup ? 'shield-checkmark' : 'shield-outline'}
-              iconTint={hasBackup ? PALETTE.green : PALETTE.grey}
+              icon="time"
+              iconTint={PALETTE.cyan}
               title={lastBackupLabel}
               subtitle={t('backup.hint')}
             />
@@ -87,3 +90,7 @@ export function BackupScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

@@ -10,7 +10,6 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { showSuccessToast } from '../../components/modals/toasts';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { useLongTask } from '../../hooks/useLongTask';
 import { eraseAllData } from '../../services/backup/eraseAllData';
 import { useAppStore } from '../../state/hooks';
@@ -58,12 +57,23 @@ export function EraseScreen({ navigation }: ScreenProps<'Erase'>): ReactElement 
       {percent === null ? (
         <FormContent
           footer={
-            <Button
-              variant="danger"
-              icon="trash-outline"
-              label={t('backup.erase.action')}
-              onPress={handleSubmit(handleErase)}
-            />
+            <>
+              <TextField
+                ref={field.ref}
+                label={t('backup.erase.confirmation', { word })}
+                value={field.value}
+                errorMessage={fieldState.error?.message}
+                autoCapitalize="characters"
+                autoCorrect={false}
+                onChangeText={field.onChange}
+              />
+              <Button
+                variant="danger"
+                icon="trash-outline"
+                label={t('backup.erase.action')}
+                onPress={handleSubmit(handleErase)}
+              />
+            </>
           }
         >
           <Banner
@@ -74,17 +84,6 @@ export function EraseScreen({ navigation }: ScreenProps<'Erase'>): ReactElement 
           />
           <BackupFirstRow />
           <RecordCountCard title={t('backup.erase.contents')} />
-          <Card>
-            <TextField
-              ref={field.ref}
-              label={t('backup.erase.confirmation', { word })}
-              value={field.value}
-              errorMessage={fieldState.error?.message}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              onChangeText={field.onChange}
-            />
-          </Card>
         </FormContent>
       ) : (
         <ProgressState

@@ -26,7 +26,7 @@ test('back up, erase and restore gives identical rows and triggers', async () =>
   const adapters = await renderApp(await createPopulatedAdapters());
   await openSettingsRow('Erase all data');
   await pressButton(/^Back up this phone first/);
-  await pressButton('Save the file');
+  await pressButton('Save');
   const expectedRows = await readAllRows(adapters);
   const expectedTriggers = new Map(adapters.notifications.triggers);
   await pressButton('Back');
