@@ -1,20 +1,17 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingRecord } from '../../components/layout/MissingRecord';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { useListCategoriesByUsageQuery } from '../../state/api/categoriesApi';
 import { useFindTransactionQuery } from '../../state/api/transactionsApi';
 import { useListWalletsQuery } from '../../state/api/walletsApi';
 import type { ScreenProps } from '../../types/navigation';
 import { TransactionEditor } from './components/TransactionEditor';
 
-export function TransactionEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'TransactionEditor'>): ReactElement {
+export function TransactionEditorScreen({ route }: ScreenProps<'TransactionEditor'>): ReactElement {
   const { t } = useTranslation();
   const { transactionId, prefill = {} } = route.params ?? {};
   const walletsQuery = useListWalletsQuery();
@@ -36,12 +33,10 @@ export function TransactionEditorScreen({
     <Screen>
       <ScreenHeader exit="close" title={t('transactions.title')} />
       {stored === null ? (
-        <EmptyState
+        <MissingRecord
           icon="receipt-outline"
-          badgeIcon="trash"
           title={t('transactions.deleted')}
           message={t('transactions.missingMessage')}
-          action={{ label: t('common.back'), onPress: navigation.goBack }}
         />
       ) : (
         <QueryFallback queries={[walletsQuery, categoriesQuery, storedQuery]} />
