@@ -47,7 +47,13 @@ export function formatCsvRows(transactions: CsvTransaction[], separator: CsvSepa
       transaction.note,
     ];
   });
-  const text = Papa.unparse(rows, { delimiter, newline: LINE_END, escapeFormulae: FORMULA_START });
+  const text = Papa.unparse(rows, {
+    delimiter,
+    newline: LINE_END,
+    escapeFormulae: FORMULA_START,
+    // Import trims unquoted cells, and Papa by itself quotes a surrounding space but not a tab.
+    quotes: (cell: string) => cell !== cell.trim(),
+  });
   // Import reads U+FFFD as a decoding error, so one pasted into a note would make it refuse the file.
   return text.replaceAll('\uFFFD', '?') + LINE_END;
 }
