@@ -8,7 +8,7 @@ export function isLongerThan(text: string | null, maxLength: number): boolean {
 }
 
 export function shortenText(text: string, maxLength: number): string {
-  return isLongerThan(text, maxLength) ? `${truncateText(text, maxLength - 1)}…` : text;
+  return isLongerThan(text, maxLength) ? `${truncateText(text, maxLength - 1).trimEnd()}…` : text;
 }
 
 /** Fits the note and the category name to their columns. */

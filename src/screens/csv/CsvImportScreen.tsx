@@ -10,6 +10,7 @@ import { readCsvFile } from '../../services/csv/readCsvFile';
 import { useListWalletsQuery } from '../../state/api/walletsApi';
 import type { CsvRefusal, CsvTable } from '../../types/csv';
 import type { ProgressListener } from '../../types/progress';
+import { createId } from '../../utils/createId';
 import { FilePanel } from './components/FilePanel';
 import { ImportReview } from './components/ImportReview';
 import { ImportDone, ImportIntro, ImportRefusal } from './components/ImportSteps';
@@ -17,7 +18,7 @@ import { ImportDone, ImportIntro, ImportRefusal } from './components/ImportSteps
 type ImportStep =
   | { name: 'intro' }
   | { name: 'refusal'; refusal: CsvRefusal }
-  | { name: 'review'; fileName: string; table: CsvTable }
+  | { name: 'review'; id: string; fileName: string; table: CsvTable }
   | { name: 'done'; transactionCount: number };
 
 export function CsvImportScreen(): ReactElement {
@@ -31,11 +32,12 @@ export function CsvImportScreen(): ReactElement {
   async function pickAndReadFile(onProgress: ProgressListener): Promise<void> {
     const file = await files.pickFile();
     if (file !== null) {
+      setStep({ name: 'intro' });
       const result = await readCsvFile(file, onProgress);
       setStep(
         'refusalCause' in result
           ? { name: 'refusal', refusal: result }
-          : { name: 'review', fileName: file.name, table: result },
+          : { name: 'review', id: createId(), fileName: file.name, table: result },
       );
     }
   }
@@ -45,7 +47,8 @@ export function CsvImportScreen(): ReactElement {
   }
 
   function renderBody(): ReactElement {
-    if (readTask.percent !== null) {
+    // The review stays mounted while the picker is open, so that cancelling keeps its answers.
+    if (readTask.percent !== null && step.name !== 'review') {
       return (
         <ProgressState
           icon="document-text"
@@ -65,6 +68,7 @@ export function CsvImportScreen(): ReactElement {
       case 'review':
         return walletsQuery.data ? (
           <ImportReview
+            key={step.id}
             table={step.table}
             wallets={walletsQuery.data.filter(wallet => !wallet.archived)}
             importTask={importTask}
@@ -76,11 +80,10 @@ export function CsvImportScreen(): ReactElement {
     }
   }
 
-  const isIdle = readTask.percent === null && importTask.percent === null;
   return (
     <Screen>
       <ScreenHeader title={t('csv.import.title')}>
-        {isIdle && step.name === 'review' && (
+        {step.name === 'review' && importTask.percent === null && (
           <FilePanel
             fileName={step.fileName}
             rowCount={step.table.records.length}

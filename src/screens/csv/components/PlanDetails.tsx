@@ -17,10 +17,14 @@ function previewNames(names: string[]): string {
 }
 
 /** What the import leaves out, shortens and creates. */
-export function PlanDetails({ plan }: { plan: ImportPlan }): ReactElement {
+export function PlanDetails({ plan }: { plan: ImportPlan }): ReactElement | null {
   const { t } = useTranslation();
   const getCountValues = useCountValues();
   const { skippedRows, shortenedRows, duplicateCount, newWalletNames, newCategories } = plan;
+  const itemLists = [skippedRows, shortenedRows, newWalletNames, newCategories];
+  if (duplicateCount === 0 && itemLists.every(items => items.length === 0)) {
+    return null;
+  }
   return (
     <RowGroup>
       {skippedRows.length > 0 && (
