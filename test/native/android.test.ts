@@ -6,6 +6,7 @@ import { listCaptures, listFiles, readText } from './projectFiles';
 
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const xmlPaths = listFiles('android/app/src', /\.xml$/);
+const mainManifest = readText('android/app/src/main/AndroidManifest.xml');
 
 function listResourceNames() {
   return listFiles(RESOURCE_DIRECTORY, /\.(xml|png)$/).flatMap(path => {
@@ -54,6 +55,25 @@ test('the launcher shortcuts are links that the app accepts', () => {
   );
 
   expect(urls.map(url => parseDeepLink(url).kind)).toEqual(['newNote', 'newExpense', 'scan']);
+});
+
+test('the launcher shortcuts start an activity outside the main task', () => {
+  const targetClasses = listCaptures(
+    readText(`${RESOURCE_DIRECTORY}/xml/shortcuts.xml`),
+    /android:targetClass="(.+)"/g,
+  );
+
+  expect(new Set(targetClasses)).toEqual(new Set(['id.bekal.app.ShortcutActivity']));
+  expect(mainManifest).toMatch(/"\.ShortcutActivity"[^>]*android:taskAffinity=""/);
+});
+
+test('every class that the manifest names has a source file', () => {
+  const classNames = listCaptures(mainManifest, /android:name="\.(\w+)"/g);
+
+  const sourceNames = listFiles('android/app/src/main/java', /\.kt$/).map(path => parse(path).name);
+
+  expect(classNames).toContain('MainActivity');
+  expect(sourceNames).toEqual(expect.arrayContaining(classNames));
 });
 
 test('versionName is the package version', () => {

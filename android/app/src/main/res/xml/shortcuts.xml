@@ -6,7 +6,7 @@
         <intent
             android:action="android.intent.action.VIEW"
             android:data="bekal://note/new"
-            android:targetClass="id.bekal.app.MainActivity"
+            android:targetClass="id.bekal.app.ShortcutActivity"
             android:targetPackage="id.bekal.app" />
     </shortcut>
     <shortcut
@@ -16,7 +16,7 @@
         <intent
             android:action="android.intent.action.VIEW"
             android:data="bekal://expense/new"
-            android:targetClass="id.bekal.app.MainActivity"
+            android:targetClass="id.bekal.app.ShortcutActivity"
             android:targetPackage="id.bekal.app" />
     </shortcut>
     <shortcut
@@ -26,7 +26,7 @@
         <intent
             android:action="android.intent.action.VIEW"
             android:data="bekal://scan"
-            android:targetClass="id.bekal.app.MainActivity"
+            android:targetClass="id.bekal.app.ShortcutActivity"
             android:targetPackage="id.bekal.app" />
     </shortcut>
 </shortcuts>
