@@ -10,7 +10,11 @@ import {
 } from '../gluestack';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { SheetBody } from './SheetBody';
 import { useOverlay, type OverlayProps } from './useOverlay';
+
+/** Taller than a keyboard. */
+const MAX_GAP_HEIGHT = 480;
 
 export interface SheetFrameProps extends OverlayProps {
   title: string;
@@ -33,7 +37,7 @@ export function SheetFrame({
 }: SheetFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { rootProps, motionProps, bottomInset } = useOverlay(isOpen);
+  const { rootProps, motionProps } = useOverlay(isOpen);
   return (
     <Actionsheet {...rootProps} isOpen={isOpen} onClose={onClose}>
       <ActionsheetBackdrop {...motionProps} />
@@ -59,7 +63,8 @@ export function SheetFrame({
           </View>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        <View style={[styles.body, { paddingBottom: bottomInset }]}>{children}</View>
+        <SheetBody hasKeyboard={!isDraggable}>{children}</SheetBody>
+        <View style={styles.gapFiller} />
       </ActionsheetContent>
     </Actionsheet>
   );
@@ -86,5 +91,14 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: spacing.xs,
   },
   title: { flex: 1 },
-  body: { flexShrink: 1 },
+  // gluestack positions a sheet by its top edge, so one that shrinks leaves a gap until it has moved.
+  gapFiller: {
+    position: 'absolute',
+    top: '100%',
+    right: 0,
+    left: 0,
+    height: MAX_GAP_HEIGHT,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
 }));

@@ -1,9 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS } from '../../theme';
 import { useCoverBackground } from './ModalBackground';
 
@@ -21,8 +19,6 @@ interface Overlay {
     style: ViewStyle;
   };
   motionProps: { transition: { type: 'timing'; duration: number } };
-  /** Height of the keyboard, or else of the bottom safe area. */
-  bottomInset: number;
 }
 
 /** Like `useIsFocused`, but true outside a screen, as for an overlay inside another overlay. */
@@ -44,8 +40,6 @@ function useIsOwnerFocused(): boolean {
 /** Behaviour that sheets and dialogs share. */
 export function useOverlay(isOpen: boolean): Overlay {
   const isMotionReduced = useReducedMotion();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state => (isOpen && state.isVisible ? state.height : 0));
   // A notification or a deep link can push a screen under the overlay, which then waits with its input.
   const isOwnerFocused = useIsOwnerFocused();
   const isActive = isOpen && isOwnerFocused;
@@ -61,7 +55,6 @@ export function useOverlay(isOpen: boolean): Overlay {
     motionProps: {
       transition: { type: 'timing', duration: isMotionReduced ? 1 : ANIMATION_DURATION_MS },
     },
-    bottomInset: Math.max(keyboardHeight, insets.bottom),
   };
 }
 
