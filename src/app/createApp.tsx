@@ -1,6 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -27,7 +26,6 @@ export function createApp(adapters: Adapters): ComponentType {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <StatusBar barStyle="light-content" />
               <I18nextProvider i18n={i18n}>
                 <StoreGate>
                   <ThemeProvider>

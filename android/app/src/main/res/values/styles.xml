@@ -5,6 +5,8 @@
         <item name="android:editTextBackground">@android:color/transparent</item>
         <item name="editTextBackground">@android:color/transparent</item>
         <item name="android:windowBackground">@color/background</item>
+        <!-- Every screen has a dark header, so the status bar icons are white. -->
+        <item name="android:windowLightStatusBar">false</item>
     </style>
 
     <style name="BootTheme" parent="Theme.BootSplash">
