@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, typography, useTheme } from '../../theme';
+import { getCaretProps } from './getCaretProps';
 
 export interface BareInputProps extends TextInputProps {
   /** The accessibility label. */
@@ -16,7 +17,7 @@ export function BareInput({ label, style, ...props }: BareInputProps): ReactElem
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.textSubtle}
-      cursorColor={colors.primary}
+      {...getCaretProps(colors.primary)}
       {...props}
       style={[styles.input, style]}
     />

@@ -5,6 +5,7 @@ import { radii, sizes, spacing, useTheme, type ColorToken } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { BareInput } from './BareInput';
+import { getCaretProps } from './getCaretProps';
 
 /** Each word becomes one SQL condition, so the length is bounded. */
 const MAX_QUERY_LENGTH = 200;
@@ -33,7 +34,7 @@ export function SearchField({ variant = 'header', ...inputProps }: SearchFieldPr
         {...inputProps}
         placeholder={inputProps.label}
         placeholderTextColor={colors[placeholder]}
-        cursorColor={colors[text]}
+        {...getCaretProps(colors[text])}
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}

@@ -20,6 +20,7 @@ import { createThemedStyles, fonts, radii, spacing, typography, useTheme } from 
 import { Input, InputField } from '../gluestack';
 import { Text } from '../ui/Text';
 import { FieldError } from './FieldError';
+import { getCaretProps } from './getCaretProps';
 
 // gluestack declares the ref of InputField as its props type, although it forwards the TextInput.
 const TypedInputField = InputField as unknown as ComponentType<
@@ -84,7 +85,7 @@ export function TextField({
           <TypedInputField
             aria-label={label}
             placeholderTextColor={colors.textSubtle}
-            cursorColor={colors.primary}
+            {...getCaretProps(colors.primary)}
             returnKeyType="done"
             {...inputProps}
             ref={inputRef}

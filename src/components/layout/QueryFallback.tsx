@@ -40,7 +40,11 @@ export function QueryFallback({ queries }: QueryFallbackProps): ReactElement {
   return (
     <View style={styles.loading}>
       {isSpinnerVisible && (
-        <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
+        <ActivityIndicator
+          size="large"
+          color={colors.primary}
+          accessibilityLabel={t('common.loading')}
+        />
       )}
     </View>
   );
