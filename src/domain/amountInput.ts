@@ -75,6 +75,22 @@ function splitEdit(
   };
 }
 
+/** Applies the rule for pasted text to typed text: a separator before three digits is grouping. */
+function removeTypedGrouping(plainText: string): string {
+  return plainText.replace(/^([1-9]\d*)\.(\d{3})$/, '$1$2');
+}
+
+function regroupPastedText(text: string, format: MoneyFormat): string {
+  const amount = parseUnboundedAmount(text);
+  if (amount !== null && Number.isSafeInteger(amount)) {
+    return toAmountInput(amount, format);
+  }
+  // During fast typing the native field appends to text that is not regrouped yet, as in "2,50000".
+  const digits = text.replaceAll(SEPARATORS[format.language].group, '');
+  const hasStaleGrouping = /^\d+$/.test(digits) && /\d{5}$/.test(text);
+  return hasStaleGrouping ? formatDecimalText(digits, format.language) : text;
+}
+
 /**
  * Regroups the digits of an amount field after one edit. Text that is not a number is returned
  * unchanged, so that validation can report it and nothing typed is lost.
@@ -87,16 +103,15 @@ export function regroupAmountInput(
   const { prefix, insertion, suffix } = splitEdit(previousText, nextText);
   const isKeystroke = /^(\d*|[.,])$/.test(insertion);
   if (!isKeystroke) {
-    const pastedAmount = parseUnboundedAmount(nextText);
-    const isExact = pastedAmount !== null && Number.isSafeInteger(pastedAmount);
-    return isExact ? toAmountInput(pastedAmount, format) : nextText;
+    return regroupPastedText(nextText, format);
   }
 
   const { group, decimal } = SEPARATORS[format.language];
   const toPlainText = (text: string): string => text.replaceAll(group, '').replace(decimal, '.');
-  // A number pad shows the separator of the device region, so either one starts the fraction.
-  const plainInsertion = insertion.replace(/[.,]/, format.decimals === 0 ? '' : '.');
-  const plainText = toPlainText(prefix) + plainInsertion + toPlainText(suffix);
+  // A number pad shows the separator of the device region, so either one starts the fraction. That
+  // holds at 0 decimals too, where ignoring the key would read "25.000,00" as 2,500,000.
+  const editedText = toPlainText(prefix) + insertion.replace(',', '.') + toPlainText(suffix);
+  const plainText = suffix === '' ? removeTypedGrouping(editedText) : editedText;
   if (/^\d*(\.\d{0,2})?$/.test(plainText)) {
     return formatDecimalText(
       plainText.replace(/^0+(?=\d)/, '').replace(/^\./, '0.'),
