@@ -1,4 +1,4 @@
-import { pressButton, pressPrimaryAction, selectOption, selectTab } from './renderApp';
+import { pressButton, pressPrimaryAction, renderApp, selectOption, selectTab } from './renderApp';
 
 /** Presses one keypad key for each digit. */
 export async function pressDigits(digits) {
@@ -10,6 +10,17 @@ export async function pressDigits(digits) {
 export async function openTransactionEditor() {
   await selectTab('Wallet');
   await pressPrimaryAction('Add transaction');
+}
+
+export async function renderTransactionEditor(adapters, digits = '') {
+  await renderApp(adapters);
+  await openTransactionEditor();
+  await pressDigits(digits);
+}
+
+export async function saveFoodExpense() {
+  await selectOption('Food & drink');
+  await pressButton('Save expense');
 }
 
 /** Records an expense from the tab bar, as a user does. */

@@ -24,8 +24,7 @@ test('balances follow every change and survive a reload', async ({ app }) => {
   await expect(app.getByRole('button', 'Expense, Rp25,000')).toBeVisible();
 
   await pressRow(app, 'Food & drink');
-  await app.pressButton('Plus');
-  await app.pressDigits('5000');
+  await app.pressDigits('30000');
   await app.pressButton('Save expense');
   await expect(app.getByRole('button', 'Cash, Rp60,000')).toBeVisible();
 

@@ -34,8 +34,7 @@ test('check 4: the balance follows an edit of the expense and then its deletion'
   await recordExpenseAndTransfer();
 
   await pressRow('Food & drink');
-  await pressButton('Plus');
-  await pressDigits('5000');
+  await pressDigits('30000');
   await pressButton('Save expense');
   expect(screen.getByRole('button', { name: 'Cash, Rp60,000' })).toBeOnTheScreen();
 

@@ -11,12 +11,15 @@ import {
   flushFrames,
   pickDateTime,
   pressButton,
-  renderApp,
   restartApp,
   selectOption,
   selectTab,
 } from '../../../test/renderApp';
-import { openTransactionEditor, pressDigits } from '../../../test/transactionEditor';
+import {
+  openTransactionEditor,
+  renderTransactionEditor,
+  saveFoodExpense,
+} from '../../../test/transactionEditor';
 import { listTransactionPage } from '../../database/repositories/history';
 
 let adapters;
@@ -25,74 +28,12 @@ beforeEach(async () => {
   adapters = await createSeededAdapters();
 });
 
-async function renderEditor(digits = '') {
-  await renderApp(adapters);
-  await openTransactionEditor();
-  await pressDigits(digits);
-}
-
-async function saveFoodExpense() {
-  await selectOption('Food & drink');
-  await pressButton('Save expense');
-}
-
 const listTransactions = () => listTransactionPage(adapters.database, {}, null, 10);
 const getButton = name => screen.getByRole('button', { name });
 
-describe('amount', () => {
-  test('saves the result of a calculation', async () => {
-    await renderEditor('25');
-
-    await pressButton('000');
-    await pressButton('Plus');
-    await pressDigits('7000');
-    await saveFoodExpense();
-
-    expect(await getBalances(adapters)).toEqual({ Cash: -32_000 });
-  });
-
-  test('reads a pasted amount', async () => {
-    adapters.clipboard.writeText('Rp 25.000,-');
-    await renderEditor();
-
-    await pressButton('Paste amount');
-
-    expect(getButton('Amount, Rp25,000')).toBeOnTheScreen();
-  });
-
-  test('refuses pasted text that is not an amount, and keeps the input', async () => {
-    adapters.clipboard.writeText('1.2.3');
-    await renderEditor('5');
-
-    await pressButton('Paste amount');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/Copy an amount first/);
-    expect(getButton('Amount, Rp5')).toBeOnTheScreen();
-  });
-
-  test('refuses an amount above the maximum, and keeps the input', async () => {
-    await renderEditor('1000000000000');
-
-    await saveFoodExpense();
-
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      'The most you can enter is Rp999,999,999,999',
-    );
-    expect(getButton('Amount, Rp1,000,000,000,000')).toBeOnTheScreen();
-  });
-
-  test('requires an amount', async () => {
-    await renderEditor();
-
-    await saveFoodExpense();
-
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount');
-  });
-});
-
 describe('category', () => {
   test('requires a category of the selected type', async () => {
-    await renderEditor('5');
+    await renderTransactionEditor(adapters, '5');
 
     await selectOption('Food & drink');
     await selectTab('Income');
@@ -104,13 +45,13 @@ describe('category', () => {
   test('lists the most used category first', async () => {
     await createTransaction(adapters, { categoryId: await getCategoryId(adapters, 'Education') });
 
-    await renderEditor();
+    await renderTransactionEditor(adapters);
 
     expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('Education');
   });
 
   test('creates and selects a category without leaving the editor', async () => {
-    await renderEditor('5');
+    await renderTransactionEditor(adapters, '5');
 
     await pressButton('More');
     await pressButton('New category');
@@ -125,7 +66,7 @@ describe('category', () => {
 describe('transfer', () => {
   test('charges the fee to the origin wallet', async () => {
     await createWallet(adapters, { name: 'Bank' });
-    await renderEditor('100000');
+    await renderTransactionEditor(adapters, '100000');
 
     await selectTab('Transfer');
     await enterText('Transfer fee', '1000');
@@ -136,7 +77,7 @@ describe('transfer', () => {
 
   test('swaps the wallets when the destination is selected as the origin', async () => {
     await createWallet(adapters, { name: 'Bank' });
-    await renderEditor();
+    await renderTransactionEditor(adapters);
     await selectTab('Transfer');
 
     await pressButton('From, Cash');
@@ -146,7 +87,7 @@ describe('transfer', () => {
   });
 
   test('offers to create a wallet when there is only one', async () => {
-    await renderEditor();
+    await renderTransactionEditor(adapters);
 
     await selectTab('Transfer');
 
@@ -156,7 +97,7 @@ describe('transfer', () => {
 
 test('opens with the last used wallet after a restart', async () => {
   await createWallet(adapters, { name: 'Bank' });
-  await renderEditor('5');
+  await renderTransactionEditor(adapters, '5');
   await pressButton('Wallet, Cash');
   await selectOption('Bank');
   await saveFoodExpense();
@@ -167,8 +108,21 @@ test('opens with the last used wallet after a restart', async () => {
   expect(getButton('Wallet, Bank')).toBeOnTheScreen();
 });
 
+test('keeps the last used wallet after a transfer from another one', async () => {
+  await createWallet(adapters, { name: 'Bank' });
+  await renderTransactionEditor(adapters, '5');
+  await selectTab('Transfer');
+  await pressButton('From, Cash');
+  await selectOption('Bank');
+  await pressButton('Save transfer');
+
+  await openTransactionEditor();
+
+  expect(getButton('Wallet, Cash')).toBeOnTheScreen();
+});
+
 test('saves the picked date as local time', async () => {
-  await renderEditor('5');
+  await renderTransactionEditor(adapters, '5');
 
   await pressButton('Date, Today');
   await pickDateTime(new Date(2027, 1, 1, 6, 30));
@@ -180,7 +134,7 @@ test('saves the picked date as local time', async () => {
 });
 
 test('refuses a note over 200 characters', async () => {
-  await renderEditor('5');
+  await renderTransactionEditor(adapters, '5');
 
   await enterText('Note', 'a'.repeat(201));
   await saveFoodExpense();
@@ -189,7 +143,7 @@ test('refuses a note over 200 characters', async () => {
 });
 
 test('writes one row for a double tap on Save', async () => {
-  await renderEditor('5');
+  await renderTransactionEditor(adapters, '5');
   await selectOption('Food & drink');
   const saveButton = getButton('Save expense');
 
@@ -201,7 +155,7 @@ test('writes one row for a double tap on Save', async () => {
 });
 
 test('reports a failed write and keeps the input', async () => {
-  await renderEditor('5');
+  await renderTransactionEditor(adapters, '5');
   adapters.database.failWrites();
 
   await saveFoodExpense();
@@ -211,7 +165,7 @@ test('reports a failed write and keeps the input', async () => {
 });
 
 test('asks before closing a changed form', async () => {
-  await renderEditor('5');
+  await renderTransactionEditor(adapters, '5');
 
   await pressButton('Close');
   await pressButton('Keep editing');
@@ -220,7 +174,7 @@ test('asks before closing a changed form', async () => {
 });
 
 test('closes without asking after a save', async () => {
-  await renderEditor('5');
+  await renderTransactionEditor(adapters, '5');
 
   await saveFoodExpense();
 

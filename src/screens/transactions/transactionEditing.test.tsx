@@ -50,7 +50,7 @@ describe('editing', () => {
   test('reopening right after an edit shows the new values', async () => {
     await createLunch();
     await renderLunchEditor();
-    await pressDigits('0');
+    await pressDigits('250000');
     await saveNote('Dinner');
 
     await pressRow('Dinner');

@@ -25,7 +25,7 @@ export function AmountDisplay({ initialAmount }: { initialAmount: number }): Rea
   const { clipboard } = useAdapters();
   const { moneyFormat, formatMoney, formatAmountError } = useFormatter();
   const { decimals, language, currencySymbol } = moneyFormat;
-  const { control, setError } = useFormContext<TransactionDraft>();
+  const { control, clearErrors, setError } = useFormContext<TransactionDraft>();
 
   function getErrorMessage(expression: string): string | undefined {
     const { error } = resolveAmount(expression, initialAmount, decimals);
@@ -57,6 +57,7 @@ export function AmountDisplay({ initialAmount }: { initialAmount: number }): Rea
       });
     } else {
       field.onChange(field.value.replace(/[\d.]*$/, toExpression(amount, decimals)));
+      clearErrors('expression');
     }
   }
 

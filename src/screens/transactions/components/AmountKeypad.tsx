@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -8,6 +8,9 @@ import { SEPARATORS } from '../../../domain/numberFormat';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import type { TransactionDraft } from '../transactionDraft';
 
+/** The keys that begin a number. "000" only extends one. */
+const NUMBER_START_KEY = /^[\d.]$/;
+
 const createDigitKeys = (digits: string): KeypadKey[] => Array.from(digits, value => ({ value }));
 
 /** The calculator keys. They give way to the system keyboard while a text field has the focus. */
@@ -16,17 +19,24 @@ export function AmountKeypad(): ReactElement | null {
   const { decimals, language } = useFormatter().moneyFormat;
   const { clearErrors, getValues, setValue } = useFormContext<TransactionDraft>();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  // As on a calculator, a number typed first replaces the stored or prefilled amount.
+  const replaceableExpressionRef = useRef<string | null>(getValues('expression'));
   if (isKeyboardVisible) {
     return null;
   }
 
   function setExpression(expression: string): void {
+    replaceableExpressionRef.current = null;
     setValue('expression', expression, { shouldDirty: true });
     clearErrors('expression');
   }
 
-  const handleKeyPress = (key: string): void =>
-    setExpression(applyKey(getValues('expression'), key));
+  function handleKeyPress(key: string): void {
+    const expression = getValues('expression');
+    const isReplacement =
+      expression === replaceableExpressionRef.current && NUMBER_START_KEY.test(key);
+    setExpression(applyKey(isReplacement ? '' : expression, key));
+  }
 
   const rows: KeypadKey[][] = [
     [...createDigitKeys('123'), { value: '÷', label: t('transactions.divide'), isAccented: true }],

@@ -44,7 +44,8 @@ export function useTransactionActions(): TransactionActions {
     if (result?.status === 'billAlreadyPaid') {
       showWarningToast(t('transactions.billAlreadyPaid'));
     } else if (result) {
-      if (isNew) {
+      // After a cash withdrawal, the next purchase is not paid from the bank.
+      if (isNew && input.record.type !== 'transfer') {
         dispatch(updateDisplay({ lastWalletId: input.record.walletId }));
       }
       confirmSave(input.record, result.crossedBudget);
