@@ -92,6 +92,31 @@ describe('deleting', () => {
     expect(screen.queryByRole('button', { name: 'Fun' })).toBeNull();
   });
 
+  test('withdraws the undo once a new category has taken the name', async () => {
+    await renderCategories();
+    await requestDeletion('Fun');
+
+    await pressButton('New category');
+    await saveName('Fun');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Category saved');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  test('replaces the undo of a deleted transaction that needs the category', async () => {
+    await createTransaction(adapters, { note: 'Lunch' });
+    await renderWalletTab(adapters);
+    await pressRow('Lunch');
+    await pressButton('Delete');
+    await pressButton('Categories');
+    await requestDeletion('Food & drink');
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: 'Food & drink' })).toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('undo restores the category at its index', async () => {
     const expectedCategories = await listCategories(adapters.database);
     await renderCategories();

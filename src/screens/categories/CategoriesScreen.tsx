@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { showSuccessToast } from '../../components/modals/toasts';
 import { Button } from '../../components/ui/Button';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -63,6 +64,7 @@ export function CategoriesScreen(): ReactElement {
         {...sheet.props}
         kind={kind}
         category={editedCategory}
+        onSaved={() => showSuccessToast(t('categories.saved'))}
         onDelete={otherCategories.length > 0 ? deletion.requestDeletion : undefined}
       />
       <CategoryDeletionPrompts deletion={deletion} replacements={otherCategories} />

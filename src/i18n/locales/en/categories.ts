@@ -3,6 +3,7 @@ export const categories = {
   new: 'New category',
   edit: 'Edit category',
   save: 'Save category',
+  saved: 'Category saved',
   delete: 'Delete category',
   deleted: 'Category deleted',
   duplicateName: 'You already have a category with this name',

@@ -5,6 +5,7 @@ export const categories: typeof en.categories = {
   new: 'Kategori baru',
   edit: 'Ubah kategori',
   save: 'Simpan kategori',
+  saved: 'Kategori disimpan',
   delete: 'Hapus kategori',
   deleted: 'Kategori dihapus',
   duplicateName: 'Nama ini sudah dipakai kategori lain',
