@@ -12,19 +12,23 @@ const PAGE_HEIGHT = 5000;
 
 let adapters;
 
+async function scrollList(offset, contentHeight) {
+  fireEvent.scroll(screen.getByLabelText('Transactions'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: { width: 400, height: contentHeight },
+      layoutMeasurement: { width: 400, height: LIST_HEIGHT },
+    },
+  });
+  await flushFrames();
+  await advanceClock(adapters, 200);
+}
+
 /** Scrolls to the end of the loaded rows once for each further page. */
 async function scrollPages(pageCount) {
   for (let pageIndex = 1; pageIndex <= pageCount; pageIndex += 1) {
     const contentHeight = Math.min(pageIndex, MAX_HISTORY_PAGE_COUNT) * PAGE_HEIGHT;
-    fireEvent.scroll(screen.getByLabelText('Transactions'), {
-      nativeEvent: {
-        contentOffset: { x: 0, y: contentHeight - LIST_HEIGHT },
-        contentSize: { width: 400, height: contentHeight },
-        layoutMeasurement: { width: 400, height: LIST_HEIGHT },
-      },
-    });
-    await flushFrames();
-    await advanceClock(adapters, 200);
+    await scrollList(contentHeight - LIST_HEIGHT, contentHeight);
   }
 }
 
@@ -47,6 +51,15 @@ test('keeps the visible rows when a new page replaces one of the same length', a
 
   expect(screen.getByText('Row 295')).toBeOnTheScreen();
   expect(screen.queryByText('Row 345')).toBeNull();
+});
+
+test('keeps the visible rows when a dropped page is loaded again above them', async () => {
+  await scrollPages(MAX_HISTORY_PAGE_COUNT + 1);
+
+  await scrollList(LIST_HEIGHT, MAX_HISTORY_PAGE_COUNT * PAGE_HEIGHT);
+
+  expect(screen.getByText('Row 110')).toBeOnTheScreen();
+  expect(screen.queryByText('Row 60')).toBeNull();
 });
 
 test('an edit after loading twelve pages reads only six of them again', async () => {
