@@ -11,7 +11,7 @@ export const history: typeof en.history = {
   dateRange: 'Atau pilih tanggal sendiri',
   firstDay: 'Dari {{date}}',
   lastDay: 'Sampai {{date}}',
-  applyDateRange: 'Tampilkan tanggal ini',
+  applyDateRange: 'Tampilkan periode ini',
   noResultsTitle: 'Tidak ada yang cocok',
   noResultsMessage: 'Coba kata atau nominal lain, atau hapus salah satu filter.',
   clearFilters: 'Lihat semua transaksi',

@@ -27,7 +27,7 @@ export const statistics: typeof en.statistics = {
   change: { more: 'Naik {{percent}}', less: 'Turun {{percent}}', same: 'Hampir sama' },
   recentMonthsTitle: '6 bulan terakhir',
   monthSummary: '{{month}}, pemasukan {{income}}, pengeluaran {{expense}}',
-  calendarTitle: 'Hari ke hari',
+  calendarTitle: 'Pengeluaran harian',
   perDay: '{{amount}} per hari',
   highestDay: 'Tertinggi: {{amount}} pada {{date}}',
   lowSpending: 'Sedikit',

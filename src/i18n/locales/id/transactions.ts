@@ -28,7 +28,8 @@ export const transactions: typeof en.transactions = {
   to: 'Ke',
   fee: 'Biaya transfer',
   secondWalletTitle: 'Transfer butuh dua dompet',
-  secondWalletMessage: 'Tambahkan rekening bank, tabungan, atau e-wallet untuk memindahkan uang.',
+  secondWalletMessage:
+    'Tambahkan rekening bank, tabungan, atau dompet digital untuk memindahkan uang.',
   createWallet: 'Tambah dompet lain',
   billAlreadyPaid: 'Tagihan ini sudah ditandai lunas.',
 };

@@ -22,7 +22,8 @@ export const wallet: typeof en.wallet = {
   type: 'Jenis',
   types: { cash: 'Tunai', bank: 'Rekening bank', savings: 'Tabungan', ewallet: 'Dompet digital' },
   openingBalance: 'Saldo awal',
-  openingBalanceHint: 'Isi dompet sebelum transaksi pertamamu. Tidak dihitung sebagai pemasukan.',
+  openingBalanceHint:
+    'Uang yang sudah ada sebelum transaksi pertamamu. Tidak dihitung sebagai pemasukan.',
   negative: 'Saldo minus',
   seeTransactions: 'Lihat transaksi',
   archive: 'Arsipkan',
