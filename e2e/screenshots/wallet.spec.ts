@@ -14,8 +14,12 @@ test('wallet overview', async ({ app, captureScreen }) => {
     .scrollIntoViewIfNeeded();
   await captureScreen('wallet-hidden');
 
-  await pressRow(app, 'Bubur ayam');
-  await captureScreen('transaction-edit');
+  await pressRow(app, app.t('wallet.net'));
+  await captureScreen('history-hidden');
+
+  await app.pressButton(app.t('common.back'));
+  await app.pressButton(app.t('wallet.statistics'));
+  await captureScreen('statistics-hidden');
 });
 
 test('empty wallet overview', async ({ app, captureScreen }) => {

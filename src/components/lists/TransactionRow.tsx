@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '../../adapters/AdaptersContext';
 import { getDayRange } from '../../domain/localTime';
 import { PALETTE } from '../../domain/palette';
+import { useIsInFuture } from '../../hooks/useIsInFuture';
 import { useFormatter } from '../../i18n/FormatterContext';
 import type { TransactionSummary } from '../../types/transaction';
 import { ListRow } from './ListRow';
@@ -20,7 +20,7 @@ export const TransactionRow = memo(function TransactionRowView({
   onPress,
 }: TransactionRowProps): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useAdapters();
+  const isUpcoming = useIsInFuture(transaction.occurredAt);
   const { today, formatMoney, formatSignedMoney, formatRelativeDate, formatTime } = useFormatter();
   const { type, amount, walletName, categoryName, localOccurredAt } = transaction;
   const note = transaction.note.replace(/\s+/g, ' ').trim();
@@ -35,7 +35,7 @@ export const TransactionRow = memo(function TransactionRowView({
   ).filter(Boolean);
   const isDayKnown = isGroupedByDay || getDayRange(localOccurredAt).start === today;
   details.push(isDayKnown ? formatTime(localOccurredAt) : formatRelativeDate(localOccurredAt));
-  if (transaction.occurredAt > clock.getCurrentTime()) {
+  if (isUpcoming) {
     details.unshift(t('common.upcoming'));
   }
 

@@ -4,8 +4,11 @@ import { SearchField } from '../../components/forms/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { IconButton } from '../../components/ui/IconButton';
+import { useAppSelector } from '../../state/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import type { TransactionFilter } from '../../types/transaction';
+import { AmountMaskScope } from '../wallet/components/AmountMaskScope';
+import { ShowAmountsButton } from '../wallet/components/ShowAmountsButton';
 import { FilterBar } from './components/FilterBar';
 import { HistoryList } from './components/HistoryList';
 
@@ -14,6 +17,7 @@ const SEARCH_DEBOUNCE_MS = 150;
 
 export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): ReactElement {
   const { t } = useTranslation();
+  const areAmountsHidden = useAppSelector(state => state.display.areAmountsHidden);
   const [filter, setFilter] = useState<TransactionFilter>(route.params?.filter ?? {});
   const [searchText, setSearchText] = useState(filter.searchQuery ?? '');
   const searchQuery = searchText.trim() || undefined;
@@ -36,12 +40,15 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
       <ScreenHeader
         title={t('history.title')}
         actions={
-          <IconButton
-            variant="header"
-            icon="share-outline"
-            label={t('history.export')}
-            onPress={() => navigation.navigate('CsvExport', { filter })}
-          />
+          <>
+            {areAmountsHidden && <ShowAmountsButton />}
+            <IconButton
+              variant="header"
+              icon="share-outline"
+              label={t('history.export')}
+              onPress={() => navigation.navigate('CsvExport', { filter })}
+            />
+          </>
         }
       >
         <SearchField
@@ -52,7 +59,9 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
         />
       </ScreenHeader>
       <FilterBar filter={filter} onChange={setFilter} />
-      <HistoryList filter={filter} onClearFilter={clearFilter} />
+      <AmountMaskScope>
+        <HistoryList filter={filter} onClearFilter={clearFilter} />
+      </AmountMaskScope>
     </Screen>
   );
 }

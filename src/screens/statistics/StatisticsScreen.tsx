@@ -7,8 +7,10 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { getMonthKey, getMonthRange, type MonthKey } from '../../domain/periods';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { useGetMonthReportQuery } from '../../state/api/statisticsApi';
-import { useSettings } from '../../state/hooks';
+import { useAppSelector, useSettings } from '../../state/hooks';
 import type { ScreenProps } from '../../types/navigation';
+import { AmountMaskScope } from '../wallet/components/AmountMaskScope';
+import { ShowAmountsButton } from '../wallet/components/ShowAmountsButton';
 import { BudgetsSection } from './components/BudgetsSection';
 import { MonthPicker } from './components/MonthPicker';
 import { StatisticsSection } from './components/StatisticsSection';
@@ -17,6 +19,7 @@ const SECTIONS = ['statistics', 'budgets'] as const;
 
 export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'>): ReactElement {
   const { t } = useTranslation();
+  const areAmountsHidden = useAppSelector(state => state.display.areAmountsHidden);
   const { today } = useFormatter();
   const { monthStartDay } = useSettings();
   const section = route.params?.section ?? 'statistics';
@@ -34,7 +37,10 @@ export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'
 
   return (
     <Screen>
-      <ScreenHeader title={t('statistics.title')}>
+      <ScreenHeader
+        title={t('statistics.title')}
+        actions={areAmountsHidden && <ShowAmountsButton />}
+      >
         <SegmentedControl
           options={SECTIONS.map(value => ({ value, label: t(`statistics.sections.${value}`) }))}
           value={section}
@@ -47,7 +53,9 @@ export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'
           onChange={value => setPickedMonth(value === currentMonth ? null : value)}
         />
       </ScreenHeader>
-      {report ? <Section report={report} /> : <QueryFallback queries={[reportQuery]} />}
+      <AmountMaskScope>
+        {report ? <Section report={report} /> : <QueryFallback queries={[reportQuery]} />}
+      </AmountMaskScope>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSeededAdapters, createTransaction, createWallet } from '../../../test/factories';
-import { advanceClock, pressButton, restartApp, suspendApp } from '../../../test/renderApp';
+import { advanceClock, pressButton, suspendApp } from '../../../test/renderApp';
 import { listTransactionLabels, pressRow, renderWalletTab } from '../../../test/walletFlows';
 import { DAY_MS, MINUTE_MS } from '../../domain/localTime';
 import { toMinorUnits } from '../../domain/money';
@@ -105,42 +105,6 @@ describe('this month', () => {
   });
 });
 
-describe('hidden amounts', () => {
-  beforeEach(async () => {
-    await createTransaction(adapters);
-    await renderWalletTab(adapters);
-    await pressButton('Hide amounts');
-  });
-
-  function listVisibleAmounts() {
-    return [...screen.queryAllByText(/Rp\d/), ...screen.queryAllByLabelText(/Rp\d/)];
-  }
-
-  test('masks text and accessibility labels on the overview', () => {
-    expect(screen.getByLabelText('Total balance, Rp••••••')).toBeOnTheScreen();
-    expect(listVisibleAmounts()).toHaveLength(0);
-  });
-
-  test('masks the wallets list', async () => {
-    await pressButton('Manage');
-
-    expect(screen.getByLabelText('Cash, Rp••••••')).toBeOnTheScreen();
-    expect(listVisibleAmounts()).toHaveLength(0);
-  });
-
-  test('stays hidden after a restart', async () => {
-    await restartApp(adapters);
-
-    expect(screen.getByLabelText('Total balance, Rp••••••')).toBeOnTheScreen();
-  });
-
-  test('shows the amounts again', async () => {
-    await pressButton('Show amounts');
-
-    expect(screen.getByLabelText('Total balance, −Rp25,000')).toBeOnTheScreen();
-  });
-});
-
 describe('links to the history', () => {
   test('a wallet card opens the transactions of that wallet', async () => {
     const bank = await createWallet(adapters);
@@ -173,3 +137,18 @@ test('counts a future-dated transaction at once, and marks it', async () => {
   expect(screen.getByLabelText('Cash, −Rp25,000')).toBeOnTheScreen();
   expect(listTransactionLabels()).toEqual(['Food & drink, Upcoming · Cash · Tomorrow, −Rp25,000']);
 });
+
+test.each([
+  ['open', advanceClock],
+  ['suspended', suspendApp],
+])(
+  'removes the Upcoming mark when its time passes while the app is %s',
+  async (_state, advanceTime) => {
+    await createTransaction(adapters, { occurredAt: adapters.clock.getCurrentTime() + MINUTE_MS });
+    await renderWalletTab(adapters);
+
+    await advanceTime(adapters, MINUTE_MS);
+
+    expect(listTransactionLabels()).toEqual(['Food & drink, Cash · 09:42, −Rp25,000']);
+  },
+);

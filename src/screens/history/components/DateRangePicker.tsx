@@ -80,8 +80,7 @@ export function DateRangePicker({ onSelect }: { onSelect(range: LocalRange): voi
 const useStyles = createThemedStyles(colors => ({
   container: {
     gap: spacing.md,
-    marginTop: spacing.xs,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

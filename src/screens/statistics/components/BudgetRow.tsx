@@ -10,7 +10,6 @@ import {
   type ActiveBudget,
   type BudgetLevel,
 } from '../../../domain/budgets';
-import { formatMinorUnits } from '../../../domain/numberFormat';
 import { sizes, spacing, type ColorToken } from '../../../theme';
 import { useReportFormatter } from '../hooks/useReportFormatter';
 import { BudgetBar } from './BudgetBar';
@@ -29,20 +28,18 @@ interface BudgetRowProps {
 
 export function BudgetRow({ budget, onPress }: BudgetRowProps): ReactElement {
   const { t } = useTranslation();
-  const { moneyFormat, formatWholePercent } = useReportFormatter();
+  const { formatUnits, formatWholePercent } = useReportFormatter();
   const { name, icon, color, spent, limit } = budget;
   const level = getBudgetLevel(budget);
   const isOver = level === 'over';
 
-  const formatNumber = (amount: number): string =>
-    formatMinorUnits(amount, { ...moneyFormat, currencySymbol: '' });
   const percentText = formatWholePercent(getBudgetPercent(budget));
   const usageText = t('budgets.spentOfLimit', {
-    spent: formatNumber(spent),
-    limit: formatNumber(limit),
+    spent: formatUnits(spent),
+    limit: formatUnits(limit),
   });
   const remainderText = t(isOver ? 'budgets.amountOver' : 'budgets.amountLeft', {
-    amount: formatNumber(Math.abs(limit - spent)),
+    amount: formatUnits(Math.abs(limit - spent)),
   });
 
   return (

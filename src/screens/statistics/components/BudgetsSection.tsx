@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { ListRow } from '../../../components/lists/ListRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { hasLimit, sumBudgets, type CategoryBudget } from '../../../domain/budgets';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -14,6 +16,19 @@ import { COMPACT_FONT_SCALE } from '../../../theme';
 import { BudgetRow } from './BudgetRow';
 import { BudgetSheet, type EditedBudget } from './BudgetSheet';
 import { BudgetSummaryCard } from './BudgetSummaryCard';
+
+/** An icon replaces the text where that would leave too little width for the name and the amount. */
+function SetBudgetHint(): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  return fontScale > COMPACT_FONT_SCALE ? (
+    <Icon name="add-circle-outline" size={26} color="primary" />
+  ) : (
+    <Text variant="label" color="primary">
+      {t('budgets.set')}
+    </Text>
+  );
+}
 
 export function BudgetsSection({ report }: { report: MonthReport }): ReactElement {
   const { t } = useTranslation();
@@ -63,11 +78,7 @@ export function BudgetsSection({ report }: { report: MonthReport }): ReactElemen
             icon={category.icon}
             iconTint={category.color}
             accessibilityHint={t('budgets.set')}
-            trailing={
-              <Text variant="label" color="primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                {t('budgets.set')}
-              </Text>
-            }
+            trailing={<SetBudgetHint />}
             onPress={() => openSheet(category)}
           />
         ))}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { Chip } from '../../../components/ui/Chip';
 import { Text } from '../../../components/ui/Text';
@@ -47,10 +47,10 @@ export function CategorySharesCard({
 
   return (
     <ChartCard title={t(`statistics.categoryTitle.${kind}`)} trailing={kindChips}>
-      <View style={styles.overview}>
+      <WrapRow style={styles.overview}>
         <CategoryDoughnut kind={kind} shares={shares} onSelect={openCategory} />
         <MonthComparison kind={kind} {...report.comparison} />
-      </View>
+      </WrapRow>
       {shares.length > 0 ? (
         <CategoryRanking shares={shares} onSelect={openCategory} />
       ) : (
@@ -64,5 +64,5 @@ export function CategorySharesCard({
 
 const styles = StyleSheet.create({
   chips: { gap: 6, maxWidth: '100%' },
-  overview: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  overview: { justifyContent: 'center', gap: spacing.lg },
 });

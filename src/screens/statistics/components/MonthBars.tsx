@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { formatCompactMinorUnits } from '../../../domain/numberFormat';
 import { getAxisMaximum } from '../../../domain/statistics';
 import type { RangeTotals } from '../../../services/statistics';
 import { COMPACT_FONT_SCALE, createThemedStyles, fonts, useTheme } from '../../../theme';
@@ -18,6 +17,7 @@ export const BAR_SERIES = [
 
 const PLOT_HEIGHT = 120;
 const AXIS_WIDTH = 42;
+const AXIS_FONT_SIZE = 11.5;
 const BAR_GAP = 3;
 /** Keeps a small amount visible beside a huge one. */
 const MIN_BAR_HEIGHT = 3;
@@ -33,9 +33,11 @@ export function MonthBars({ months, selectedMonth, onSelect }: MonthBarsProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { moneyFormat, formatMoney, formatMonth, formatPattern } = useReportFormatter();
+  const { formatCompactUnits, formatMoney, formatMonth, formatPattern } = useReportFormatter();
   const [plotWidth, setPlotWidth] = useState(0);
-  const axisWidth = AXIS_WIDTH * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const axisScale = Math.min(fontScale, COMPACT_FONT_SCALE);
+  const axisWidth = AXIS_WIDTH * axisScale;
 
   const columnWidth = plotWidth / months.length;
   const barWidth = Math.round(columnWidth * 0.3);
@@ -43,9 +45,7 @@ export function MonthBars({ months, selectedMonth, onSelect }: MonthBarsProps): 
   const axisMaximum = getAxisMaximum(
     Math.max(...months.flatMap(({ income, expense }) => [income, expense])),
   );
-  const axisLabels = [0, axisMaximum / 2, axisMaximum].map(amount =>
-    formatCompactMinorUnits(amount, { ...moneyFormat, currencySymbol: '' }),
-  );
+  const axisLabels = [0, axisMaximum / 2, axisMaximum].map(formatCompactUnits);
   const getBarHeight = (amount: number): number =>
     amount === 0 ? 0 : Math.max((amount / axisMaximum) * PLOT_HEIGHT, MIN_BAR_HEIGHT);
   const bars = months.flatMap(month =>
@@ -74,7 +74,8 @@ export function MonthBars({ months, selectedMonth, onSelect }: MonthBarsProps): 
             endSpacing={0}
             yAxisLabelTexts={axisLabels}
             yAxisLabelWidth={axisWidth + monthGap / 2}
-            yAxisTextStyle={styles.axisLabel}
+            yAxisTextStyle={[styles.axisLabel, { fontSize: AXIS_FONT_SIZE * axisScale }]}
+            allowFontScaling={false}
             yAxisThickness={0}
             xAxisColor={colors.border}
             rulesColor={colors.border}
@@ -122,7 +123,7 @@ export function MonthBars({ months, selectedMonth, onSelect }: MonthBarsProps): 
 
 const useStyles = createThemedStyles(colors => ({
   chart: { height: PLOT_HEIGHT + 36, overflow: 'hidden' },
-  axisLabel: { fontFamily: fonts.medium, fontSize: 11.5, color: colors.textSubtle },
+  axisLabel: { fontFamily: fonts.medium, color: colors.textSubtle },
   columns: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
 import { FittedAmount } from '../../../components/ui/FittedAmount';
 import { Text } from '../../../components/ui/Text';
@@ -12,6 +12,10 @@ import { useReportFormatter } from '../hooks/useReportFormatter';
 
 /** A larger change does not fit the badge, and the two amounts above it state it exactly. */
 const MAX_BADGE_PERCENT = 999;
+
+// Below these widths, in dp at the default text size, the column moves under the doughnut.
+const MIN_COLUMN_WIDTH = 104;
+const MIN_CHARACTER_WIDTH = 8;
 
 function ChangeBadge({
   kind,
@@ -48,15 +52,18 @@ interface MonthComparisonProps {
 
 export function MonthComparison({ kind, current, previous }: MonthComparisonProps): ReactElement {
   const { today, formatMoney, formatShortRange } = useReportFormatter();
+  const { fontScale } = useWindowDimensions();
   const hasStarted = current.range.start <= today;
   const changePercent = hasStarted ? calculateChangePercent(current[kind], previous[kind]) : null;
   const periods = [
     { totals: current, variant: 'title', color: 'text' },
     { totals: previous, variant: 'row', color: 'textMuted' },
   ] as const;
+  const characterCount = formatMoney(Math.max(current[kind], previous[kind])).length;
+  const minWidth = Math.max(MIN_COLUMN_WIDTH, characterCount * MIN_CHARACTER_WIDTH);
 
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { flexBasis: minWidth * fontScale }]}>
       {periods.map(({ totals, variant, color }) => {
         const rangeText = formatShortRange(totals.range);
         const amountText = formatMoney(totals[kind]);
@@ -83,6 +90,6 @@ export function MonthComparison({ kind, current, previous }: MonthComparisonProp
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  column: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: spacing.sm },
   period: { alignSelf: 'stretch' },
 });

@@ -66,6 +66,7 @@ export function MonthGrid({
               <Text
                 variant="row"
                 color={isSelected ? 'onPrimary' : 'text'}
+                align="center"
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {formatPattern(range.start, monthStartDay === 1 ? 'MMM' : 'D MMM')}
@@ -83,10 +84,10 @@ const useStyles = createThemedStyles(colors => ({
   yearRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   month: {
     flexGrow: 1,
-    flexBasis: '30%',
+    flexBasis: '22%',
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: sizes.key,
+    minHeight: sizes.touchTarget,
     borderWidth: 1.5,
     borderColor: 'transparent',
     borderRadius: radii.field,

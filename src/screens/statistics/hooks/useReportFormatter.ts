@@ -4,6 +4,10 @@ import { useFormatter } from '../../../i18n/FormatterContext';
 import type { LocalRange } from '../../../types/transaction';
 
 interface ReportFormatter extends Formatter {
+  /** `formatMoney` without the currency symbol. */
+  formatUnits(amount: number): string;
+  /** `formatCompactMoney` without the currency symbol. */
+  formatCompactUnits(amount: number): string;
   formatWholePercent(percent: number): string;
   /** "January 2027", or "25 Jan – 24 Feb 2027" for a month that starts on another day. */
   formatMonth(range: LocalRange): string;
@@ -15,7 +19,8 @@ const getDayOfMonth = (localTimestamp: number): number => new Date(localTimestam
 
 export function useReportFormatter(): ReportFormatter {
   const formatter = useFormatter();
-  const { formatDecimal, formatPattern } = formatter;
+  const { moneyFormat, formatMoney, formatCompactMoney, formatDecimal, formatPattern } = formatter;
+  const removeSymbol = (text: string): string => text.replace(moneyFormat.currencySymbol, '');
 
   function formatShortRange(range: LocalRange): string {
     const lastDayText = formatPattern(range.end - 1, 'D MMM');
@@ -33,6 +38,8 @@ export function useReportFormatter(): ReportFormatter {
 
   return {
     ...formatter,
+    formatUnits: amount => removeSymbol(formatMoney(amount)),
+    formatCompactUnits: amount => removeSymbol(formatCompactMoney(amount)),
     formatWholePercent: percent => `${formatDecimal(percent.toFixed())}%`,
     formatMonth: range => `${formatShortRange(range)} ${formatPattern(range.end - 1, 'YYYY')}`,
     formatShortRange,

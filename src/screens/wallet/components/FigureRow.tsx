@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { sizes, spacing, type ColorToken } from '../../../theme';
 
 export interface Figure {
@@ -20,6 +21,7 @@ interface FigureRowProps {
 
 /** Labelled totals side by side. One that does not fit moves to the next line. */
 export function FigureRow({ figures, isOnHeader }: FigureRowProps): ReactElement {
+  const valueVariant = useIsShortWindow() ? 'caption' : 'label';
   return (
     <WrapRow style={styles.row}>
       {figures.map(({ label, value, color, onPress }) => {
@@ -29,7 +31,12 @@ export function FigureRow({ figures, isOnHeader }: FigureRowProps): ReactElement
             <Text variant="caption" color={isOnHeader ? 'onHeaderMuted' : 'textSubtle'}>
               {label}
             </Text>
-            <Text variant="label" weight="bold" color={isOnHeader ? 'onHeader' : color} isNumeric>
+            <Text
+              variant={valueVariant}
+              weight="bold"
+              color={isOnHeader ? 'onHeader' : color}
+              isNumeric
+            >
               {value}
             </Text>
           </>
@@ -49,7 +56,7 @@ export function FigureRow({ figures, isOnHeader }: FigureRowProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'space-between', rowGap: 0, columnGap: spacing.sm },
+  row: { justifyContent: 'space-between', rowGap: spacing.xs },
   figure: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,

@@ -53,5 +53,11 @@ export function MonthSummary({ range, totals, isOnHeader }: MonthSummaryProps): 
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 0, minHeight: 75, paddingTop: 10, paddingBottom: spacing.xs },
+  panel: {
+    gap: 0,
+    minHeight: 75,
+    paddingHorizontal: spacing.md,
+    paddingTop: 10,
+    paddingBottom: spacing.xs,
+  },
 });
