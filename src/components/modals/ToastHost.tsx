@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useAnimationDuration } from '../../hooks/useAnimationDuration';
 import { createThemedStyles, radii, shadows, sizes, spacing, type ColorToken } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { TAB_BAR_CLEARANCE } from '../layout/useContentPadding';
@@ -40,7 +41,15 @@ function ToastMessage({ kind, message, onUndo }: ToastMessageProps): ReactElemen
       <Text weight="medium" color="onToast" role="alert" style={styles.message}>
         {message}
       </Text>
-      {onUndo && <TextButton label={t('common.undo')} color="toastAction" onPress={handleUndo} />}
+      {onUndo && (
+        // The toast's swipe gesture would take over a press that moves by more than 2 dp.
+        <TextButton
+          label={t('common.undo')}
+          color="toastAction"
+          cancelable={false}
+          onPress={handleUndo}
+        />
+      )}
     </View>
   );
 }
@@ -53,6 +62,7 @@ const toastConfig: ToastConfig = {
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const duration = useAnimationDuration();
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
@@ -64,6 +74,7 @@ export function ToastHost(): ReactElement {
         position="bottom"
         bottomOffset={TAB_BAR_CLEARANCE + spacing.sm}
         avoidKeyboard={false}
+        animationConfig={{ type: 'timing', duration }}
       />
     </KeyboardStickyView>
   );

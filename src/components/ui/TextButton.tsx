@@ -4,9 +4,9 @@ import { sizes, spacing, type ColorToken } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface TextButtonProps {
+interface TextButtonProps extends Pick<TouchableProps, 'cancelable'> {
   label: string;
   onPress(): void;
   icon?: IconName;
@@ -19,10 +19,16 @@ export function TextButton({
   onPress,
   icon,
   color = 'primary',
+  cancelable,
   style,
 }: TextButtonProps): ReactElement {
   return (
-    <Touchable label={label} onPress={() => onPress()} style={[styles.button, style]}>
+    <Touchable
+      label={label}
+      cancelable={cancelable}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+    >
       {icon && <Icon name={icon} color={color} />}
       <Text variant="label" color={color} style={styles.label}>
         {label}
