@@ -88,6 +88,16 @@ test('note errors', async ({ app, captureScreen }) => {
   await captureScreen('note-discard');
 });
 
+test('note deleted while it opens', async ({ app, page, captureScreen }) => {
+  await app.launch({ hasSampleData: true });
+  await expect(app.getByRole('button', TRIP)).toBeVisible();
+  await page.evaluate(() =>
+    window.previewControls.adapters.database.execute('UPDATE notes SET deletedAt = updatedAt'),
+  );
+  await app.pressButton(TRIP);
+  await captureScreen('note-missing');
+});
+
 test('recently deleted', async ({ app, captureScreen }) => {
   await app.launch({ hasSampleData: true });
   await app.pressButton(app.t('notes.trash.title'));

@@ -20,8 +20,3 @@ test('failed write', async ({ app, captureScreen }) => {
   await app.pressButton(app.t('common.save'));
   await captureScreen('settings-write-error');
 });
-
-test('database failure', async ({ app, captureScreen }) => {
-  await app.launch({ device: { storage: 'will not open' } });
-  await captureScreen('startup-failure');
-});

@@ -11,7 +11,7 @@ import {
   runAndFlush,
   suspendApp,
 } from '../../../test/renderApp';
-import { findNote } from '../../database/repositories/notes';
+import { findNote, setNoteDeletedAt } from '../../database/repositories/notes';
 import { HOUR_MS } from '../../domain/localTime';
 
 let adapters;
@@ -26,6 +26,18 @@ async function selectMenuAction(name) {
   await pressButton('More options');
   await pressButton(name);
 }
+
+test('a note that is deleted while it opens leads to Recently deleted', async () => {
+  const note = await createNote(adapters, { title: 'Trip' });
+  await renderApp(adapters);
+  await setNoteDeletedAt(adapters.database, note.id, adapters.clock.getCurrentTime());
+
+  await pressButton('Trip');
+  expect(screen.getByText('This note was deleted')).toBeOnTheScreen();
+  await pressButton('Recently deleted');
+
+  expect(screen.getByText('30 days left')).toBeOnTheScreen();
+});
 
 describe('a new note', () => {
   beforeEach(async () => {

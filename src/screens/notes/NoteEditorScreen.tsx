@@ -47,8 +47,12 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'
             icon="document-text-outline"
             badgeIcon="trash"
             title={t('notes.missingTitle')}
-            message={t('notes.trash.retention', { dayCount: NOTE_RETENTION_DAYS })}
-            action={{ label: t('common.close'), onPress: navigation.goBack }}
+            message={t('notes.missingMessage', { dayCount: NOTE_RETENTION_DAYS })}
+            action={{
+              label: t('notes.trash.title'),
+              icon: 'trash-outline',
+              onPress: () => navigation.replace('DeletedNotes'),
+            }}
           />
         )}
       </ScrollContent>

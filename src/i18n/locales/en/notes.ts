@@ -36,6 +36,7 @@ export const notes = {
   restore: 'Restore',
   restored: 'Note restored',
   missingTitle: 'This note was deleted',
+  missingMessage: 'You can restore a deleted note for {{dayCount}} days.',
 
   checklist: 'Checklist',
   item: 'List item',

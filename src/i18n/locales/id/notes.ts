@@ -38,6 +38,7 @@ export const notes: typeof en.notes = {
   restore: 'Pulihkan',
   restored: 'Catatan dipulihkan',
   missingTitle: 'Catatan ini sudah dihapus',
+  missingMessage: 'Catatan terhapus bisa kamu pulihkan selama {{dayCount}} hari.',
 
   checklist: 'Daftar centang',
   item: 'Item daftar',
