@@ -33,6 +33,43 @@ test('a swiped note returns with Undo', async ({ app }) => {
   await expect(app.getByRole('button', 'Call Budi')).toBeInViewport({ ratio: 1 });
 });
 
+test('Undo accepts a press that moves a little', async ({ app, page }) => {
+  await captureNote(app, 'Call Budi');
+  await swipeLeft(app.getByRole('button', 'Call Budi'));
+  const undoButton = app.getByRole('button', 'Undo');
+
+  await undoButton.hover({ position: { x: 10, y: 20 } });
+  await page.mouse.down();
+  await undoButton.hover({ position: { x: 16, y: 20 } });
+  await page.mouse.up();
+
+  await expect(app.getByRole('button', 'Call Budi')).toBeVisible();
+});
+
+test('a swiped note expands again when its deletion fails', async ({ app }) => {
+  await captureNote(app, 'Call Budi');
+  const card = app.getByRole('button', 'Call Budi');
+  const initialBounds = await card.boundingBox();
+  await app.changeDevice({ storage: 'writes fail' });
+
+  await swipeLeft(card);
+
+  await expect(app.screen.getByRole('alert')).toContainText('Couldn’t save');
+  await expect.poll(() => card.boundingBox()).toEqual(initialBounds);
+});
+
+test('a press on an error toast reaches the field below it', async ({ app }) => {
+  await app.changeDevice({ storage: 'writes fail' });
+  await app.pressPrimaryAction('Notes');
+  await app.enterText('Title', 'Trip');
+  const toast = app.screen.getByRole('alert');
+  await expect(toast).toBeInViewport({ ratio: 1 });
+
+  await toast.click({ force: true });
+
+  await expect(app.getByRole('textbox', 'Note')).toBeFocused();
+});
+
 test('the list loads its second page on scroll', async ({ app, page }) => {
   await page.evaluate(() =>
     window.previewControls.adapters.database.execute(

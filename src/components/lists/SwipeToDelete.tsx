@@ -2,8 +2,10 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated from 'react-native-reanimated';
 import { createThemedStyles, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
+import { useRowCollapse } from './useRowCollapse';
 
 const DELETE_THRESHOLD = 96;
 
@@ -25,33 +27,36 @@ export function SwipeToDelete({
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const { rowProps, collapseRow } = useRowCollapse(recordId);
 
   useEffect(() => swipeableRef.current?.reset(), [recordId]);
 
   async function handleSwipeEnd(): Promise<void> {
-    await onDelete();
+    await collapseRow(onDelete);
     // The row is still listed when the deletion failed.
     swipeableRef.current?.close();
   }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      rightThreshold={DELETE_THRESHOLD}
-      onSwipeableOpen={handleSwipeEnd}
-      containerStyle={style}
-      childrenContainerStyle={styles.row}
-      renderRightActions={() => (
-        <View style={styles.action}>
-          <Icon name="trash" size={22} color="onDanger" />
-        </View>
-      )}
-    >
-      {children({
-        accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
-        onAccessibilityAction: () => onDelete(),
-      })}
-    </Swipeable>
+    <Animated.View {...rowProps}>
+      <Swipeable
+        ref={swipeableRef}
+        rightThreshold={DELETE_THRESHOLD}
+        onSwipeableWillOpen={handleSwipeEnd}
+        containerStyle={style}
+        childrenContainerStyle={styles.row}
+        renderRightActions={() => (
+          <View style={styles.action}>
+            <Icon name="trash" size={22} color="onDanger" />
+          </View>
+        )}
+      >
+        {children({
+          accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
+          onAccessibilityAction: () => onDelete(),
+        })}
+      </Swipeable>
+    </Animated.View>
   );
 }
 

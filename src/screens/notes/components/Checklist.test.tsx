@@ -9,7 +9,7 @@ import {
   renderNoteEditor,
   toggleCheckbox,
 } from '../../../../test/notes';
-import { pressButton } from '../../../../test/renderApp';
+import { advanceClock, pressButton } from '../../../../test/renderApp';
 
 let adapters;
 
@@ -103,6 +103,7 @@ describe('a checklist', () => {
   test('offers to remove the focused item', async () => {
     await fireItemEvent(0, 'focus');
     await pressButton('Remove Eggs');
+    await advanceClock(adapters, 200);
 
     expect(getItemTexts()).toEqual(['Rice Oil']);
   });

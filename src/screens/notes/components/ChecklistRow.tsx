@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { GroupedRow } from '../../../components/lists/GroupedRow';
+import { useRowCollapse } from '../../../components/lists/useRowCollapse';
 import { Checkbox } from '../../../components/ui/Checkbox';
 import { IconButton } from '../../../components/ui/IconButton';
 import { hasPrice, hasText } from '../../../domain/checklist';
@@ -11,7 +13,7 @@ import type { ChecklistActions } from '../hooks/useChecklistEditing';
 import { ChecklistInput } from './ChecklistInput';
 import { PriceButton } from './PriceButton';
 
-const MIN_INPUT_WIDTH = 112;
+const MIN_INPUT_WIDTH = 96;
 
 interface ChecklistRowProps {
   item: ChecklistItem;
@@ -40,12 +42,13 @@ function ChecklistRowContent({
 }: ChecklistRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { rowProps, collapseRow } = useRowCollapse(item.id);
   const name = item.text.trim() || t('notes.item');
   const canEditPrice = hasPrice(item) || (hasText(item) && (isActive || isPricedList));
 
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
-      <View style={styles.row}>
+      <Animated.View {...rowProps} style={[styles.row, rowProps.style]}>
         <Checkbox
           label={name}
           isChecked={item.done}
@@ -74,10 +77,10 @@ function ChecklistRowContent({
             icon="close"
             color="textSubtle"
             label={t('notes.removeItem', { name })}
-            onPress={() => actions.removeItem(item.id)}
+            onPress={() => collapseRow(() => actions.removeItem(item.id))}
           />
         )}
-      </View>
+      </Animated.View>
     </GroupedRow>
   );
 }

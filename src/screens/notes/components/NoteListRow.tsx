@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SwipeToDelete } from '../../../components/lists/SwipeToDelete';
 import { getDayRange, toLocalTimestamp } from '../../../domain/localTime';
 import { useFormatter } from '../../../i18n/FormatterContext';
@@ -26,25 +26,22 @@ function NoteListRowContent({
   const isToday = getDayRange(updatedAt).start === today;
 
   return (
-    <View style={styles.row}>
-      <SwipeToDelete recordId={note.id} onDelete={() => onDelete(note.id)} style={styles.frame}>
-        {accessibilityProps => (
-          <NoteCard
-            {...accessibilityProps}
-            note={note}
-            caption={isToday ? `${date}, ${formatTime(updatedAt)}` : date}
-            reminderLabel={reminderLabel}
-            onPress={() => onOpen(note.id)}
-          />
-        )}
-      </SwipeToDelete>
-    </View>
+    <SwipeToDelete recordId={note.id} onDelete={() => onDelete(note.id)} style={styles.frame}>
+      {accessibilityProps => (
+        <NoteCard
+          {...accessibilityProps}
+          note={note}
+          caption={isToday ? `${date}, ${formatTime(updatedAt)}` : date}
+          reminderLabel={reminderLabel}
+          onPress={() => onOpen(note.id)}
+        />
+      )}
+    </SwipeToDelete>
   );
 }
 
 export const NoteListRow = memo(NoteListRowContent);
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: spacing.md },
-  frame: { borderRadius: radii.card, boxShadow: shadows.card },
+  frame: { marginBottom: spacing.md, borderRadius: radii.card, boxShadow: shadows.card },
 });
