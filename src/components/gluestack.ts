@@ -11,7 +11,6 @@ export {
   AlertDialogContent,
 } from '@gluestack-ui/themed/build/components/AlertDialog';
 export { Button as BaseButton } from '@gluestack-ui/themed/build/components/Button';
-export { Checkbox as BaseCheckbox } from '@gluestack-ui/themed/build/components/Checkbox';
 export { Fab } from '@gluestack-ui/themed/build/components/Fab';
 export { Input, InputField } from '@gluestack-ui/themed/build/components/Input';
 export { Progress } from '@gluestack-ui/themed/build/components/Progress';

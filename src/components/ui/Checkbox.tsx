@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { ANIMATION_DURATION_MS, createThemedStyles, radii, sizes } from '../../theme';
-import { BaseCheckbox } from '../gluestack';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 const CIRCLE_SIZE = 22;
 
@@ -19,23 +19,28 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactEl
     transform: [{ scale: withTiming(isChecked ? 1 : 0, { duration: ANIMATION_DURATION_MS }) }],
   }));
   return (
-    <BaseCheckbox
-      aria-label={label}
-      value={label}
-      isChecked={isChecked}
-      onChange={onChange}
+    <Touchable
+      role="checkbox"
+      label={label}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
       style={styles.target}
     >
       <View style={styles.ring} />
       <Animated.View style={[styles.tick, tickStyle]}>
         <Icon name="checkmark" size={16} color="onPrimary" />
       </Animated.View>
-    </BaseCheckbox>
+    </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  target: { width: sizes.touchTarget, height: sizes.touchTarget },
+  target: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+  },
   ring: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -116,6 +116,14 @@ describe('a checklist', () => {
   });
 });
 
+test('a checklist of several batches renders every item', async () => {
+  await createChecklist(adapters, Array(45).fill('Soap'));
+
+  await renderNoteEditor(adapters, 'Groceries');
+
+  expect(getItemInputs()).toHaveLength(45);
+});
+
 test('a note of more than 500 lines stays text', async () => {
   const body = 'Soap\n'.repeat(501);
   await createNote(adapters, { title: 'Stock', body });

@@ -1,11 +1,4 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useImperativeHandle,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useCallback, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GroupedRow } from '../../../components/lists/GroupedRow';
@@ -19,12 +12,10 @@ import { sizes, spacing } from '../../../theme';
 import type { ChecklistItem } from '../../../types/note';
 import { useChecklistEditing } from '../hooks/useChecklistEditing';
 import { useDraftSelector } from '../hooks/useNoteDraft';
+import { useRowLimit } from '../hooks/useRowLimit';
 import type { NoteDraft } from '../NoteDraft';
 import { ChecklistRow } from './ChecklistRow';
 import { PriceSheet } from './PriceSheet';
-
-/** Rows per section in the first render. The others follow in a render that input can interrupt. */
-const INITIAL_ROW_COUNT = 20;
 
 export interface ChecklistHandle {
   focus(): void;
@@ -42,7 +33,7 @@ export function Checklist({ draft, ref }: ChecklistProps): ReactElement {
   const [activeItemId, setActiveItemId] = useState<string | null>(null);
   const [pricedItem, setPricedItem] = useState<ChecklistItem | null>(null);
   const { open: openPriceSheet, props: priceSheetProps } = useDisclosure();
-  const maxRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+  const rowLimit = useRowLimit(items.length);
   useImperativeHandle(ref, () => ({ focus: actions.focusFirstItem }), [actions]);
 
   const untickedItems = items.filter(item => !item.done);
@@ -79,7 +70,7 @@ export function Checklist({ draft, ref }: ChecklistProps): ReactElement {
   return (
     <View>
       {[
-        ...untickedItems.slice(0, maxRowCount).map(renderRow),
+        ...untickedItems.slice(0, rowLimit).map(renderRow),
         <GroupedRow key="add" isFirst={untickedItems.length === 0} isLast>
           <Touchable label={t('notes.addItem')} onPress={actions.addItem} style={styles.addButton}>
             <Icon name="add" size={24} color="primary" />
@@ -96,7 +87,7 @@ export function Checklist({ draft, ref }: ChecklistProps): ReactElement {
             style={styles.tickedTitle}
           />
         ),
-        ...tickedItems.slice(0, maxRowCount).map(renderRow),
+        ...tickedItems.slice(0, rowLimit).map(renderRow),
       ]}
       {pricedItem && (
         <PriceSheet {...priceSheetProps} item={pricedItem} onSave={actions.setPrice} />
