@@ -30,9 +30,10 @@ function showStorageNotice(error: unknown): void {
     ? 'The preview is probably open in another tab, which holds its database. Close that tab and reload.'
     : 'The preview needs a secure origin for its database. Open it on localhost or over HTTPS.';
   appRoot.render(
-    <p className="notice" title={String(error)}>
-      {advice}
-    </p>,
+    <div className="notice">
+      <p title={String(error)}>{advice}</p>
+      <button onClick={() => location.reload()}>Reload</button>
+    </div>,
   );
 }
 

@@ -53,22 +53,6 @@ body {
 #phone div:has(> input[role='switch']:checked) > :nth-child(2) {
   margin-left: -25px !important;
 }
-/* gluestack hides a checkbox's input in a 1 px box. Covering the label makes it the click target. */
-#phone label > div:has(> input[type='checkbox']) {
-  inset: 0;
-  z-index: 1;
-  width: auto !important;
-  height: auto !important;
-  clip: auto !important;
-  clip-path: none !important;
-  opacity: 0;
-}
-#phone input[type='checkbox'] {
-  width: 100%;
-  height: 100%;
-  margin: 0;
-  cursor: pointer;
-}
 #app {
   display: flex;
   flex-direction: column;
@@ -113,6 +97,7 @@ body {
   overflow: auto;
   border-radius: 0 0 12px 12px;
   background: #fff;
+  box-shadow: 0 4px 24px #0003;
   transform: translateX(-50%);
 }
 #panel summary {
@@ -151,13 +136,17 @@ body {
   justify-content: space-between;
   width: 100%;
 }
+#panel select {
+  width: 144px;
+}
 #panel :is(button, select, input),
+.notice button,
 .system-overlay :is(button, input) {
   padding: 5px 10px;
   border: 1px solid #e5e7eb;
   border-radius: 8px;
   background: #f3f4f6;
-  color: inherit;
+  color: #111827;
   font: inherit;
 }
 
