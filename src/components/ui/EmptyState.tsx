@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles, radii, shadows, spacing, useTheme } from '../../theme';
 import type { IconName } from '../../types/icon';
@@ -30,11 +31,12 @@ export function EmptyState({
   const styles = useStyles();
   const { colors } = useTheme();
   const isShortWindow = useIsShortWindow();
+  // The keyboard of a search field covers the middle of the list.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const hasSmallIllustration = isCompact || isShortWindow || isKeyboardVisible;
   return (
-    <View style={styles.container}>
-      <View
-        style={[styles.illustration, (isCompact || isShortWindow) && styles.compactIllustration]}
-      >
+    <View style={[styles.container, isKeyboardVisible && styles.topAligned]}>
+      <View style={[styles.illustration, hasSmallIllustration && styles.compactIllustration]}>
         <View style={[styles.paper, styles.backPaper]} />
         <View style={[styles.paper, styles.frontPaper]}>
           <Icon name={icon} size={42} color="primary" />
@@ -62,6 +64,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  topAligned: { justifyContent: 'flex-start' },
   illustration: {
     alignItems: 'center',
     justifyContent: 'center',
