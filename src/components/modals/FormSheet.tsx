@@ -31,7 +31,7 @@ export function FormSheet({
 
   return (
     <>
-      <SheetFrame {...frameProps} onClose={hasChanges ? dialog.open : onClose}>
+      <SheetFrame {...frameProps} onClose={frameProps.isOpen && hasChanges ? dialog.open : onClose}>
         <ChangeListenerContext key={openCount} value={setHasChanges}>
           {children}
         </ChangeListenerContext>
