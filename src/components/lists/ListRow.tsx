@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { PixelRatio, StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { PALETTE } from '../../domain/palette';
 import { sizes, spacing, type ColorToken } from '../../theme';
 import type { IconName } from '../../types/icon';
@@ -7,6 +7,9 @@ import { Icon } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+/** At the default text size. A value that leaves the title less moves to its own line. */
+const MIN_TITLE_WIDTH = 104;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -106,7 +109,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH * PixelRatio.getFontScale() },
   value: { maxWidth: '100%' },
   chevron: { marginLeft: -6, marginRight: -spacing.xs },
 });

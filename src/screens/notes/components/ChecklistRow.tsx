@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { GroupedRow } from '../../../components/lists/GroupedRow';
 import { useRowCollapse } from '../../../components/lists/useRowCollapse';
@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(colors => ({
   fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
   input: {
     flexGrow: 1,
-    flexBasis: MIN_INPUT_WIDTH,
+    flexBasis: MIN_INPUT_WIDTH * PixelRatio.getFontScale(),
     minHeight: sizes.touchTarget,
     paddingTop: 11,
     paddingBottom: 11,
