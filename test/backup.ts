@@ -45,7 +45,7 @@ export async function createPopulatedAdapters() {
   const now = clock.getCurrentTime();
   await updateSettings(database, { currencySymbol: '€', decimals: 2, monthStartDay: 25 });
 
-  const item = { id: 'eggs', text: 'Eggs', done: true, price: 2_800_000, isExpensed: false };
+  const item = { id: 'eggs', text: 'Eggs', done: true, price: 2_800_000, expenseId: null };
   const note = await createNote(adapters, { title: 'Groceries', isChecklist: true, items: [item] });
   await setNoteDeletedAt(database, (await createNote(adapters, { body: 'Old idea' })).id, now);
 

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import {
   calculateChecklistTotals,
   createItem,
-  flagExpensedItems,
   formatLines,
+  linkExpenses,
   parseLines,
   splitItem,
 } from './checklist';
@@ -74,7 +74,7 @@ describe('splitItem', () => {
 test('totals the ticked prices that are not yet expensed', () => {
   const items = [
     createItem({ id: 'ticked', price: 100, done: true }),
-    createItem({ price: 20, done: true, isExpensed: true }),
+    createItem({ price: 20, done: true, expenseId: 'expense' }),
     createItem({ price: 3 }),
     createItem({ done: true }),
   ];
@@ -87,8 +87,10 @@ test('totals the ticked prices that are not yet expensed', () => {
   });
 });
 
-test('does not flag an item that was unticked before its expense was saved', () => {
-  const [item] = flagExpensedItems([createItem({ id: 'eggs', price: 100 })], ['eggs']);
+test('does not link an item that was unticked before its expense was saved', () => {
+  const content = { items: [createItem({ id: 'eggs', price: 100 })] };
 
-  expect(item.isExpensed).toBe(false);
+  const { items } = linkExpenses(content, [{ itemId: 'eggs', expenseId: 'expense' }]);
+
+  expect(items[0].expenseId).toBeNull();
 });

@@ -1,4 +1,4 @@
-import type { ChecklistItem } from '../types/note';
+import type { ChecklistItem, ExpenseLink, NoteContent } from '../types/note';
 import { createId } from '../utils/createId';
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
@@ -21,7 +21,7 @@ export interface ChecklistTotals {
 }
 
 export function createItem(fields: Partial<ChecklistItem> = {}): ChecklistItem {
-  return { id: createId(), text: '', done: false, price: null, isExpensed: false, ...fields };
+  return { id: createId(), text: '', done: false, price: null, expenseId: null, ...fields };
 }
 
 /** Returns the non-blank lines of `text`, trimmed. */
@@ -59,14 +59,24 @@ export function formatLines(lines: ChecklistLine[]): string {
 }
 
 export function setItemDone(item: ChecklistItem, done: boolean): ChecklistItem {
-  return item.done === done ? item : { ...item, done, isExpensed: false };
+  return item.done === done ? item : { ...item, done, expenseId: null };
 }
 
-/** Flags the items in `itemIds` that are still ticked. */
-export function flagExpensedItems(items: ChecklistItem[], itemIds: string[]): ChecklistItem[] {
-  return items.map(item =>
-    item.done && itemIds.includes(item.id) ? { ...item, isExpensed: true } : item,
-  );
+export function isExpensed(item: ChecklistItem): boolean {
+  return item.expenseId !== null;
+}
+
+/** Sets the `expenseId` of each item in `links` that is still ticked. */
+export function linkExpenses<Content extends NoteContent>(
+  content: Content,
+  links: ExpenseLink[],
+): Content {
+  const expenseIds = new Map(links.map(link => [link.itemId, link.expenseId]));
+  const items = content.items.map(item => {
+    const expenseId = expenseIds.get(item.id);
+    return item.done && expenseId !== undefined ? { ...item, expenseId } : item;
+  });
+  return { ...content, items };
 }
 
 export function hasLineBreak(text: string): boolean {
@@ -118,10 +128,10 @@ export function hasPrice(item: ChecklistItem): boolean {
 }
 
 export function calculateChecklistTotals(items: ChecklistItem[]): ChecklistTotals {
-  const pendingItems = items.filter(item => item.done && !item.isExpensed && hasPrice(item));
+  const pendingItems = items.filter(item => item.done && !isExpensed(item) && hasPrice(item));
   return {
     total: sumPrices(items),
-    expensedTotal: sumPrices(items.filter(item => item.isExpensed)),
+    expensedTotal: sumPrices(items.filter(isExpensed)),
     pendingTotal: sumPrices(pendingItems),
     pendingItemIds: pendingItems.map(item => item.id),
   };

@@ -18,8 +18,8 @@ function editAsText(items, ...bodies) {
   return convertToChecklist(bodies.reduce(setBody, convertToText(buildChecklist(items)))).items;
 }
 
-test('keeps order, ticks, prices and expensed flags through text and back', () => {
-  const items = [{ ...RICE, done: true, isExpensed: true }, createItem({ text: 'Oil' }), EGGS];
+test('keeps order, ticks, prices and expense links through text and back', () => {
+  const items = [{ ...RICE, done: true, expenseId: 'expense' }, createItem({ text: 'Oil' }), EGGS];
 
   expect(editAsText(items)).toEqual(items);
 });
@@ -51,8 +51,8 @@ test.each([
   expect(editAsText([RICE], ...bodies)).toMatchObject([{ price: null }]);
 });
 
-test('clears the expensed flag of a line whose marker was removed', () => {
-  expect(editAsText([{ ...RICE, done: true, isExpensed: true }], 'Rice')).toEqual([RICE]);
+test('clears the expense link of a line whose marker was removed', () => {
+  expect(editAsText([{ ...RICE, done: true, expenseId: 'expense' }], 'Rice')).toEqual([RICE]);
 });
 
 test('stores no hidden item for a deleted line', () => {

@@ -1,39 +1,49 @@
 import type { Adapters } from '../adapters/Adapters';
 import {
-  listExpensedItemIds,
+  findNote,
+  listExpenseLinks,
   purgeDeletedNotes,
   setNoteDeletedAt,
   setNotePinned,
   upsertNote,
 } from '../database/repositories/notes';
-import { flagExpensedItems } from '../domain/checklist';
+import { linkExpenses } from '../domain/checklist';
 import { DAY_MS } from '../domain/localTime';
 import { NOTE_RETENTION_DAYS } from '../domain/notes';
-import type { Note, NoteContent } from '../types/note';
+import type { ExpenseLink, Note, NoteContent } from '../types/note';
 
 export interface NoteChanges {
   id: string;
   pinned: boolean;
   /** Null when only `pinned` changed, which keeps `updatedAt`. */
   content: NoteContent | null;
-  /** The items that the caller last saw stored as expensed. Only their flags can be cleared. */
+  /** The items that the caller last saw stored as expensed. Only their links can be cleared. */
   knownExpensedItemIds: string[];
 }
 
-/** Saves an editor's changes. Returns the ids of the items expensed without its knowledge. */
+/** Finds a note, in which an item whose expense was deleted counts as not yet saved. */
+export async function findNoteForEditing({ database }: Adapters, id: string): Promise<Note | null> {
+  const note = await findNote(database, id);
+  if (note === null) {
+    return null;
+  }
+  const items = note.items.map(item => ({ ...item, expenseId: null }));
+  return linkExpenses<Note>({ ...note, items }, await listExpenseLinks(database, id));
+}
+
+/** Saves an editor's changes. Returns the links of the items expensed without its knowledge. */
 export function saveNoteChanges(
   { database, clock }: Adapters,
   { id, pinned, content, knownExpensedItemIds }: NoteChanges,
-): Promise<string[]> {
+): Promise<ExpenseLink[]> {
   return database.runTransaction(async transaction => {
-    const expensedItemIds = await listExpensedItemIds(transaction, id);
-    const newItemIds = expensedItemIds.filter(itemId => !knownExpensedItemIds.includes(itemId));
+    const links = await listExpenseLinks(transaction, id);
+    const newLinks = links.filter(link => !knownExpensedItemIds.includes(link.itemId));
     if (content) {
-      const items = flagExpensedItems(content.items, newItemIds);
-      await upsertNote(transaction, id, { ...content, items }, clock.getCurrentTime());
+      await upsertNote(transaction, id, linkExpenses(content, newLinks), clock.getCurrentTime());
     }
     await setNotePinned(transaction, id, pinned);
-    return newItemIds;
+    return newLinks;
   });
 }
 

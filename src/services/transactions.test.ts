@@ -144,16 +144,15 @@ describe('source', () => {
       text: id,
       done: true,
       price: 500,
-      isExpensed: false,
+      expenseId: null,
     }));
     const { id: noteId } = await createNote(adapters, { isChecklist: true, items });
+    const expense = await buildExpense(5);
 
-    await saveRecord(await buildExpense(5), {
-      source: { kind: 'checklist', noteId, itemIds: ['rice'] },
-    });
+    await saveRecord(expense, { source: { kind: 'checklist', noteId, itemIds: ['rice'] } });
 
     const note = await findNote(adapters.database, noteId);
-    expect(note.items.map(item => item.isExpensed)).toEqual([false, true]);
+    expect(note.items.map(item => item.expenseId)).toEqual([null, expense.id]);
   });
 
   test('remembers the latest category and wallet of a merchant', async () => {

@@ -85,7 +85,7 @@ async function updateSource(
   source: ExpenseSource | undefined,
 ): Promise<void> {
   if (source?.kind === 'checklist') {
-    await markItemsExpensed(transaction, source.noteId, source.itemIds);
+    await markItemsExpensed(transaction, source.noteId, source.itemIds, id);
   } else if (source?.kind === 'merchant' && categoryId !== null) {
     await upsertMerchant(transaction, { id: source.merchantKey, categoryId, walletId });
   } else if (source?.kind === 'split') {

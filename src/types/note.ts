@@ -4,8 +4,13 @@ export interface ChecklistItem {
   done: boolean;
   /** Minor units, or null for an item without a price. */
   price: number | null;
-  /** True from the moment the ticked item is saved as an expense until it is unticked. */
-  isExpensed: boolean;
+  /** The expense that the ticked item was saved in, until the item is unticked. */
+  expenseId: string | null;
+}
+
+export interface ExpenseLink {
+  itemId: string;
+  expenseId: string;
 }
 
 export interface NoteContent {

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '../../adapters/database';
-import { flagExpensedItems } from '../../domain/checklist';
+import { linkExpenses } from '../../domain/checklist';
 import {
   getSearchableText,
   MAX_NOTE_TITLE_LENGTH,
@@ -7,7 +7,13 @@ import {
   summarizeContent,
 } from '../../domain/notes';
 import { splitSearchTerms, toSearchText } from '../../domain/text';
-import type { DeletedNoteSummary, Note, NoteContent, NoteSummary } from '../../types/note';
+import type {
+  DeletedNoteSummary,
+  ExpenseLink,
+  Note,
+  NoteContent,
+  NoteSummary,
+} from '../../types/note';
 import { joinConditions, updateRow, upsertRow, type SqlFragment, type SqlRow } from '../sql';
 
 /** The sort key of the last row of the previous page. */
@@ -137,22 +143,22 @@ export async function markItemsExpensed(
   transaction: SqlExecutor,
   noteId: string,
   itemIds: string[],
+  expenseId: string,
 ): Promise<void> {
   const note = await findNote(transaction, noteId);
   if (note !== null) {
-    const items = flagExpensedItems(note.items, itemIds);
+    const links = itemIds.map(itemId => ({ itemId, expenseId }));
+    const { items } = linkExpenses(note, links);
     await updateRow(transaction, 'notes', noteId, { items: JSON.stringify(items) });
   }
 }
 
-export async function listExpensedItemIds(
-  executor: SqlExecutor,
-  noteId: string,
-): Promise<string[]> {
-  const rows = await executor.execute<{ itemId: string }>(
-    `SELECT json_extract(item.value, '$.id') AS itemId FROM notes, json_each(notes.items) item
-     WHERE notes.id = ? AND json_extract(item.value, '$.isExpensed')`,
+/** Omits the links to deleted expenses. Items keep those, so that undoing the deletion restores them. */
+export function listExpenseLinks(executor: SqlExecutor, noteId: string): Promise<ExpenseLink[]> {
+  return executor.execute<ExpenseLink>(
+    `SELECT json_extract(item.value, '$.id') AS itemId, json_extract(item.value, '$.expenseId') AS expenseId
+     FROM notes, json_each(notes.items) item
+     WHERE notes.id = ? AND EXISTS (SELECT 1 FROM transactions WHERE transactions.id = expenseId)`,
     [noteId],
   );
-  return rows.map(row => row.itemId);
 }

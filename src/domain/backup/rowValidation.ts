@@ -17,7 +17,7 @@ const checklistItemsSchema: z.ZodType<ChecklistItem[]> = z
     text: z.string(),
     done: z.boolean(),
     price: z.number().int().safe().nullable(),
-    isExpensed: z.boolean(),
+    expenseId: z.string().nullable(),
   })
   .array();
 

@@ -24,7 +24,7 @@ export interface NoteDraft {
   scheduleSave(): void;
   /** Saves at once and reloads the lists. */
   flushChanges(): Promise<SaveStatus>;
-  /** Reads the `isExpensed` flags that saving an expense has set in the database. */
+  /** Reads each `expenseId` that saving an expense has set in the database. */
   refreshExpensedItems(): Promise<void>;
   /** Returns to the last saved version. */
   discardChanges(): void;

@@ -1,4 +1,4 @@
-import { createNote, createSeededAdapters } from '../../../test/factories';
+import { createNote, createSeededAdapters, createTransaction } from '../../../test/factories';
 import { createChecklist } from '../../../test/notes';
 import { findNote, markItemsExpensed } from '../../database/repositories/notes';
 import { setItemDone } from '../../domain/checklist';
@@ -116,32 +116,36 @@ describe('an item expensed while its checklist is open', () => {
   beforeEach(async () => {
     const item = { id: 'rice', text: 'Rice', price: 100, done: true };
     await openDraft(await createChecklist(adapters, [item]));
-    await markItemsExpensed(adapters.database, draft.id, ['rice']);
+    await createTransaction(adapters, { id: 'expense' });
+    await markItemsExpensed(adapters.database, draft.id, ['rice'], 'expense');
   });
 
-  test('stays flagged when the draft is saved without a refresh', async () => {
+  test('stays linked when the draft is saved without a refresh', async () => {
     editDraft({ title: 'Market' });
     await draft.flushChanges();
 
-    expect(await getStoredNote()).toMatchObject({ title: 'Market', items: [{ isExpensed: true }] });
+    expect(await getStoredNote()).toMatchObject({
+      title: 'Market',
+      items: [{ expenseId: 'expense' }],
+    });
   });
 
-  test('stays flagged when the emptied note reverts to its opened version', async () => {
+  test('stays linked when the emptied note reverts to its opened version', async () => {
     await draft.refreshExpensedItems();
     editDraft({ title: '', items: [] });
 
     await draft.deleteNote(openedNote);
 
-    expect(await getStoredNote()).toMatchObject({ items: [{ isExpensed: true }] });
+    expect(await getStoredNote()).toMatchObject({ items: [{ expenseId: 'expense' }] });
   });
 
-  test('loses its flag when it is unticked and ticked again before a save', async () => {
+  test('loses its link when it is unticked and ticked again before a save', async () => {
     await draft.refreshExpensedItems();
     const [item] = draft.getState().content.items;
 
     editDraft({ items: [setItemDone(setItemDone(item, false), true)] });
     await draft.flushChanges();
 
-    expect(await getStoredNote()).toMatchObject({ items: [{ done: true, isExpensed: false }] });
+    expect(await getStoredNote()).toMatchObject({ items: [{ done: true, expenseId: null }] });
   });
 });

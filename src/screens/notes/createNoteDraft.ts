@@ -1,10 +1,10 @@
 import debounce from 'lodash-es/debounce';
-import { flagExpensedItems } from '../../domain/checklist';
+import { isExpensed, linkExpenses } from '../../domain/checklist';
 import { toStoredContent } from '../../domain/noteModes';
 import { createTextContent, findLengthViolation, isNoteEmpty } from '../../domain/notes';
 import { notesApi } from '../../state/api/notesApi';
 import type { AppDispatch } from '../../state/store';
-import type { Note, NoteContent } from '../../types/note';
+import type { ExpenseLink, Note, NoteContent } from '../../types/note';
 import { createEmitter } from '../../utils/createEmitter';
 import { createId } from '../../utils/createId';
 import type { DeletionOutcome, NoteDraft, NoteDraftState, SaveStatus } from './NoteDraft';
@@ -19,10 +19,6 @@ type NoteVersion = Pick<NoteDraftState, 'content' | 'isPinned'>;
 
 const BLANK_VERSION: NoteVersion = { content: createTextContent(''), isPinned: false };
 
-function flagContent<Content extends NoteContent>(content: Content, itemIds: string[]): Content {
-  return { ...content, items: flagExpensedItems(content.items, itemIds) };
-}
-
 /** Creates the draft of `note`, or of a new note that starts with `initialContent`. */
 export function createNoteDraft(
   dispatch: AppDispatch,
@@ -32,7 +28,7 @@ export function createNoteDraft(
   const { endpoints, util } = notesApi;
   const id = note?.id ?? createId();
   const emitter = createEmitter<void>();
-  const newlyExpensedItemIds: string[] = [];
+  const newExpenseLinks: ExpenseLink[] = [];
   let stored = note && { content: toStoredContent(note), isPinned: note.pinned };
   let state: NoteDraftState = {
     ...(stored ?? { content: initialContent, isPinned: false }),
@@ -74,25 +70,25 @@ export function createNoteDraft(
   }
 
   function listKnownExpensedItemIds(): string[] {
-    return (stored?.content.items ?? []).filter(item => item.isExpensed).map(item => item.id);
+    return (stored?.content.items ?? []).filter(isExpensed).map(item => item.id);
   }
 
-  function applyExpensedItems(itemIds: string[]): void {
-    if (stored && itemIds.length > 0) {
-      newlyExpensedItemIds.push(...itemIds);
-      stored = { ...stored, content: flagContent(stored.content, itemIds) };
-      setState({ content: flagContent(state.content, itemIds) });
+  function applyExpenseLinks(links: ExpenseLink[]): void {
+    if (stored && links.length > 0) {
+      newExpenseLinks.push(...links);
+      stored = { ...stored, content: linkExpenses(stored.content, links) };
+      setState({ content: linkExpenses(state.content, links) });
     }
   }
 
   async function refreshExpensedItems(): Promise<void> {
-    const { data: itemIds = [], isError } = await dispatch(
-      endpoints.listExpensedItemIds.initiate(id, { subscribe: false, forceRefetch: true }),
+    const { data: links = [], isError } = await dispatch(
+      endpoints.listExpenseLinks.initiate(id, { subscribe: false, forceRefetch: true }),
     );
     // A failed read returns the cached result of an earlier one.
     if (!isError) {
       const knownItemIds = listKnownExpensedItemIds();
-      applyExpensedItems(itemIds.filter(itemId => !knownItemIds.includes(itemId)));
+      applyExpenseLinks(links.filter(link => !knownItemIds.includes(link.itemId)));
     }
   }
 
@@ -111,7 +107,7 @@ export function createNoteDraft(
     if (data) {
       stored = { content, isPinned };
       isCacheStale = true;
-      applyExpensedItems(data);
+      applyExpenseLinks(data);
     }
     return data !== undefined;
   }
@@ -152,7 +148,7 @@ export function createNoteDraft(
       return error ? 'failed' : 'deleted';
     }
     if (openedNote) {
-      const version = flagContent(openedNote, newlyExpensedItemIds);
+      const version = linkExpenses(openedNote, newExpenseLinks);
       const { error } = await dispatch(endpoints.revertAndDeleteNote.initiate(version, UNTRACKED));
       return error ? 'failed' : 'deleted';
     }

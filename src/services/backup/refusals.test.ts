@@ -109,7 +109,7 @@ test.each([
   ['notes', 'updatedAt', 9e15],
   ['notes', 'items', '[{'],
   ['notes', 'items', '[null]'],
-  ['notes', 'items', '[{"id":"eggs","text":7,"done":false,"price":null,"isExpensed":false}]'],
+  ['notes', 'items', '[{"id":"eggs","text":7,"done":false,"price":null,"expenseId":null}]'],
   ['reminders', 'utcOffsetMinutes', 100_000],
   ['reminders', 'billCarriedDates', '["2027-02-30"]'],
   ['splits', 'people', '["Ani","Budi"]'],

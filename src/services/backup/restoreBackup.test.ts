@@ -47,7 +47,7 @@ test('restores arbitrary text', async () => {
   );
   const source = await createSeededAdapters();
   for (const text of fc.sample(textArbitrary, { numRuns: 300, seed: 6 })) {
-    const items = [{ id: 'item', text, done: false, price: null, isExpensed: false }];
+    const items = [{ id: 'item', text, done: false, price: null, expenseId: null }];
     await createNote(source, { title: text, body: text, items });
   }
 

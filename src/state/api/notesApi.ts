@@ -1,7 +1,7 @@
 import {
   findNote,
   listDeletedNotePage,
-  listExpensedItemIds,
+  listExpenseLinks,
   listNotePage,
   purgeDeletedNotes,
   purgeNote,
@@ -10,8 +10,19 @@ import {
   type DeletedNoteCursor,
   type NoteCursor,
 } from '../../database/repositories/notes';
-import { revertAndDeleteNote, saveNoteChanges, type NoteChanges } from '../../services/notes';
-import type { DeletedNoteSummary, Note, NoteContent, NoteSummary } from '../../types/note';
+import {
+  findNoteForEditing,
+  revertAndDeleteNote,
+  saveNoteChanges,
+  type NoteChanges,
+} from '../../services/notes';
+import type {
+  DeletedNoteSummary,
+  ExpenseLink,
+  Note,
+  NoteContent,
+  NoteSummary,
+} from '../../types/note';
 import { baseApi, createQueryFn } from './baseApi';
 
 const PAGE_SIZE = 30;
@@ -43,11 +54,11 @@ export const notesApi = baseApi.injectEndpoints({
     }),
     // `routeKey` gives each editor a read of its own: one that started from a cached note would save stale text.
     loadNoteForEditing: build.query<Note | null, { id: string; routeKey: string }>({
-      queryFn: createQueryFn(({ database }, { id }) => findNote(database, id)),
+      queryFn: createQueryFn((adapters, { id }) => findNoteForEditing(adapters, id)),
       keepUnusedDataFor: 0,
     }),
-    listExpensedItemIds: build.query<string[], string>({
-      queryFn: createQueryFn(({ database }, noteId) => listExpensedItemIds(database, noteId)),
+    listExpenseLinks: build.query<ExpenseLink[], string>({
+      queryFn: createQueryFn(({ database }, noteId) => listExpenseLinks(database, noteId)),
     }),
     saveNote: build.mutation<void, { id: string; content: NoteContent }>({
       queryFn: createQueryFn(({ database, clock }, { id, content }) =>
@@ -56,7 +67,7 @@ export const notesApi = baseApi.injectEndpoints({
       invalidatesTags: ['Note'],
     }),
     // No tags: the editor invalidates when it is left, so that an autosave reloads no list.
-    saveNoteChanges: build.mutation<string[], NoteChanges>({
+    saveNoteChanges: build.mutation<ExpenseLink[], NoteChanges>({
       queryFn: createQueryFn(saveNoteChanges),
     }),
     deleteNote: build.mutation<void, string>({

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createSeededAdapters, getBalances } from '../../../../test/factories';
 import { createChecklist, renderNoteEditor, toggleCheckbox } from '../../../../test/notes';
-import { enterText, pressButton, restartApp, selectOption } from '../../../../test/renderApp';
+import {
+  enterText,
+  pressButton,
+  restartApp,
+  selectOption,
+  selectTab,
+} from '../../../../test/renderApp';
 import { toMinorUnits } from '../../../domain/money';
 
 let adapters;
@@ -99,6 +105,35 @@ describe('a priced checklist', () => {
     await saveAsExpense();
 
     expect(await getBalances(adapters)).toEqual({ Cash: -149_000 });
+  });
+
+  describe('whose expense is deleted', () => {
+    async function reopenChecklist() {
+      await selectTab('Notes');
+      await pressButton('Groceries');
+    }
+
+    beforeEach(async () => {
+      await saveAsExpense();
+      await pressButton('Back');
+      await selectTab('Wallet');
+      await pressButton(/Groceries.*Rp74,500/);
+      await pressButton('Delete');
+    });
+
+    test('counts the items again', async () => {
+      await reopenChecklist();
+      await saveAsExpense();
+
+      expect(await getBalances(adapters)).toEqual({ Cash: -74_500 });
+    });
+
+    test('does not count the items again after Undo', async () => {
+      await pressButton('Undo');
+      await reopenChecklist();
+
+      expect(queryButton('Save as expense')).toBeDisabled();
+    });
   });
 
   test('keeps its prices through text and a restart', async () => {

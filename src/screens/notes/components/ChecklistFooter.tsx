@@ -20,7 +20,7 @@ export function ChecklistFooter({ draft }: { draft: NoteDraft }): ReactElement {
   const { total, expensedTotal, pendingTotal } = calculateChecklistTotals(items);
 
   async function handleSaveAsExpense(): Promise<void> {
-    // Saving the expense flags the stored items, so the ticks are stored first.
+    // Saving the expense links the stored items, so the ticks are stored first.
     const saveStatus = await draft.flushChanges();
     await draft.refreshExpensedItems();
     const { content } = draft.getState();

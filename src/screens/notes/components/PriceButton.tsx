@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { isExpensed } from '../../../domain/checklist';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { sizes, spacing } from '../../../theme';
 import type { ChecklistItem } from '../../../types/note';
@@ -29,12 +30,12 @@ export function PriceButton({ item, name, onPress }: PriceButtonProps): ReactEle
   const price = formatMoney(item.price);
   return (
     <Touchable
-      label={t(item.isExpensed ? 'notes.expensedPrice' : 'notes.itemPrice', { name, price })}
+      label={t(isExpensed(item) ? 'notes.expensedPrice' : 'notes.itemPrice', { name, price })}
       onPress={onPress}
       style={styles.button}
     >
-      {item.isExpensed && <Icon name="wallet" size={14} color="primary" />}
-      <Text variant="label" color={item.isExpensed ? 'primary' : 'textMuted'} isNumeric>
+      {isExpensed(item) && <Icon name="wallet" size={14} color="primary" />}
+      <Text variant="label" color={isExpensed(item) ? 'primary' : 'textMuted'} isNumeric>
         {price}
       </Text>
     </Touchable>
