@@ -89,6 +89,12 @@ describe('a swiped note', () => {
     expect(queryCard('Trip')).toBeOnTheScreen();
   });
 
+  test('has an Undo whose press the swipe gesture of the toast cannot cancel', () => {
+    const undoButton = screen.getByRole('button', { name: 'Undo' });
+
+    expect(undoButton.props.onResponderTerminationRequest()).toBe(false);
+  });
+
   test('has no Undo after 5 s', async () => {
     await advanceClock(adapters, 5000);
 
