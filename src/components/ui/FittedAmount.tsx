@@ -6,6 +6,7 @@ import { Text, type TextProps } from './Text';
 // Upper bounds of the bundled font's advance widths, in em.
 const DIGIT_WIDTH = 0.66;
 const SEPARATOR_WIDTH = 0.36;
+const WIDE_LETTER_WIDTH = 1.05;
 
 interface FittedAmountProps extends Pick<
   TextProps,
@@ -16,7 +17,13 @@ interface FittedAmountProps extends Pick<
 
 function estimateWidthInEm(text: string): number {
   const separatorCount = text.replace(/[^., ]/g, '').length;
-  return separatorCount * SEPARATOR_WIDTH + (text.length - separatorCount) * DIGIT_WIDTH;
+  const wideLetterCount = text.replace(/[^MWmw]/g, '').length;
+  const otherCount = text.length - separatorCount - wideLetterCount;
+  return (
+    separatorCount * SEPARATOR_WIDTH +
+    wideLetterCount * WIDE_LETTER_WIDTH +
+    otherCount * DIGIT_WIDTH
+  );
 }
 
 /** A number on one line that shrinks to the width of its parent, which must not depend on the text. */
