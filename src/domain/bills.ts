@@ -4,7 +4,7 @@ import max from 'lodash-es/max';
 import range from 'lodash-es/range';
 import union from 'lodash-es/union';
 import type { Bill, BillReminder, Reminder, ReminderSchedule } from '../types/reminder';
-import { getDayRange, toLocalTimestamp } from './localTime';
+import { getDayRange, toInstant, toLocalTimestamp } from './localTime';
 import { addPeriods, countPeriods, type Period } from './recurrence';
 
 /** Days before its due date from which the Wallet overview lists a bill. */
@@ -54,6 +54,17 @@ function getDateAtIndex(schedule: ReminderSchedule, period: Period, index: numbe
 
 function getNearestIndex(schedule: ReminderSchedule, period: Period, date: string): number {
   return Math.round(countPeriods(getAnchorDay(schedule), period, parseLocalDate(date)));
+}
+
+/** Returns the date of the latest occurrence at or before `time`, or of a one-time bill's only one. */
+export function getDueDateAt(schedule: ReminderSchedule, time: number): string {
+  const { fireAt, utcOffsetMinutes, repeat } = schedule;
+  if (repeat === 'none') {
+    return getAnchorDate(schedule);
+  }
+  const index = getNearestIndex(schedule, repeat, toLocalDate(time));
+  const localOccurrence = addPeriods(toLocalTimestamp(fireAt, utcOffsetMinutes), repeat, index);
+  return getDateAtIndex(schedule, repeat, toInstant(localOccurrence) <= time ? index : index - 1);
 }
 
 function getFirstDueIndex(schedule: BillSchedule, period: Period): number {

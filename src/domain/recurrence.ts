@@ -1,5 +1,5 @@
 import moment from 'moment';
-import type { Reminder, ReminderSchedule, Repeat } from '../types/reminder';
+import type { ReminderSchedule, Repeat } from '../types/reminder';
 import { toInstant, toLocalTimestamp } from './localTime';
 
 export type Period = Exclude<Repeat, 'none'>;
@@ -62,16 +62,4 @@ export function isElapsed(
   now: number,
 ): boolean {
   return repeat === 'none' && fireAt <= now;
-}
-
-export function getActiveSnooze({ snoozedUntil }: Reminder, now: number): number | null {
-  return snoozedUntil !== null && snoozedUntil > now ? snoozedUntil : null;
-}
-
-/** Returns the next occurrence or snooze, whichever is first, or `fireAt` when neither remains. */
-export function getNotifyTime(reminder: Reminder, now: number): number {
-  const times = [...listOccurrences(reminder, now, 1), getActiveSnooze(reminder, now)].filter(
-    time => time !== null,
-  );
-  return times.length > 0 ? Math.min(...times) : reminder.fireAt;
 }

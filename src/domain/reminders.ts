@@ -1,4 +1,5 @@
-import type { Reminder } from '../types/reminder';
+import pick from 'lodash-es/pick';
+import type { Reminder, ReminderInput } from '../types/reminder';
 import {
   DAY_MS,
   getDayRange,
@@ -8,6 +9,7 @@ import {
   toInstant,
   toLocalTimestamp,
 } from './localTime';
+import { getAnchor } from './recurrence';
 
 const EVENING_HOUR = 20;
 const MORNING_HOUR = 8;
@@ -33,7 +35,17 @@ export function buildReminder(
     noteId: null,
     notificationId: null,
     bill: null,
+    settledDates: [],
     ...fields,
+  };
+}
+
+/** Returns what the editor submits for `reminder` when nothing is changed. */
+export function toReminderInput(reminder: Reminder): ReminderInput {
+  return {
+    ...pick(reminder, 'id', 'title', 'repeat', 'noteId'),
+    fireAt: getAnchor(reminder),
+    bill: reminder.bill && pick(reminder.bill, 'amount', 'categoryId', 'walletId'),
   };
 }
 

@@ -2,7 +2,8 @@ import sortBy from 'lodash-es/sortBy';
 import uniqBy from 'lodash-es/uniqBy';
 import type { Reminder, TriggerRepeat } from '../types/reminder';
 import { toInstant, toLocalTimestamp } from './localTime';
-import { addPeriods, getActiveSnooze, listOccurrences } from './recurrence';
+import { countEarlySettlements, getActiveSnooze, listUnsettledOccurrences } from './notifyTimes';
+import { addPeriods } from './recurrence';
 
 /** Notifee's limit on Android. iOS allows 64. */
 export const MAX_TRIGGER_COUNT = 50;
@@ -38,11 +39,10 @@ function createTrigger(
   return { id: formatTriggerId(reminder.id, fireAt), reminder, fireAt, repeat };
 }
 
-function getTriggerRepeat(
-  { fireAt, utcOffsetMinutes, repeat }: Reminder,
-  now: number,
-): TriggerRepeat {
-  if (repeat !== 'daily' && repeat !== 'weekly') {
+function getTriggerRepeat(reminder: Reminder, now: number): TriggerRepeat {
+  const { fireAt, utcOffsetMinutes, repeat } = reminder;
+  // A repeating trigger cannot omit an occurrence that was paid early.
+  if ((repeat !== 'daily' && repeat !== 'weekly') || countEarlySettlements(reminder, now) > 0) {
     return 'none';
   }
   // iOS ignores the start date of a repeating trigger, and would fire before a distant anchor.
@@ -51,7 +51,7 @@ function getTriggerRepeat(
 }
 
 function listNextTriggers(reminder: Reminder, now: number): PlannedTrigger[] {
-  const triggers = listOccurrences(reminder, now, 1).map(fireAt =>
+  const triggers = listUnsettledOccurrences(reminder, now, 1).map(fireAt =>
     createTrigger(reminder, fireAt, getTriggerRepeat(reminder, now)),
   );
   const snoozedUntil = getActiveSnooze(reminder, now);
@@ -62,7 +62,7 @@ function listLaterTriggers(reminder: Reminder, now: number): PlannedTrigger[] {
   if (getTriggerRepeat(reminder, now) !== 'none') {
     return [];
   }
-  return listOccurrences(reminder, now, LOOKAHEAD_COUNT)
+  return listUnsettledOccurrences(reminder, now, LOOKAHEAD_COUNT)
     .slice(1)
     .map(fireAt => createTrigger(reminder, fireAt));
 }

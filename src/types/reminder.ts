@@ -38,6 +38,8 @@ export interface Reminder extends ReminderSchedule {
   /** Id of the reminder's earliest trigger. */
   notificationId: string | null;
   bill: Bill | null;
+  /** Due dates of the bill that are paid or skipped. Derived from the transactions and skips. */
+  settledDates: string[];
 }
 
 export interface BillReminder extends Reminder {
@@ -54,7 +56,7 @@ export interface ReminderInput extends Pick<
 
 /** A reminder as a list shows it. */
 export interface ListedReminder extends Reminder {
-  /** The next notification, or the only one of a past reminder. */
+  /** The next notification, or `fireAt` when none remains. */
   notifyAt: number;
   /** False also while the linked note is in Recently deleted. */
   hasNote: boolean;

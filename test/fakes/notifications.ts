@@ -153,7 +153,7 @@ export function createFakeNotifications(
       if (notificationId === undefined) {
         throw new Error(`No notification is displayed: type=${type}`);
       }
-      // Android removes a notification on a press, but not on an action.
+      // An action leaves the notification displayed, so that a test sees whether the app cancels it.
       if (type === 'press') {
         displayed.delete(notificationId);
       }

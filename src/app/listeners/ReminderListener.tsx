@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { isNavigationEvent } from '../../adapters/notifications';
 import { useNotificationNavigation } from '../../screens/reminders/hooks/useNotificationNavigation';
+import { useSettlementListener } from '../../screens/reminders/hooks/useSettlementListener';
 import { handleNotificationEvent } from '../../services/reminders/notificationEvents';
 import {
   reconcileReminders,
@@ -10,7 +11,10 @@ import {
 import { baseApi } from '../../state/api/baseApi';
 import { useAppDispatch, useSettings } from '../../state/hooks';
 
-/** Reconciles on launch, on resume, after a notification event and when the notification text changes. */
+/**
+ * Reconciles on launch, on resume, after a notification event, when a bill is settled or due again,
+ * and when the notification text changes.
+ */
 export function ReminderListener(): null {
   const adapters = useAdapters();
   const dispatch = useAppDispatch();
@@ -19,16 +23,21 @@ export function ReminderListener(): null {
   const wasLockEnabledRef = useRef(lockEnabled);
 
   // These tasks are not mutations: the user did not start them, so a failure shows no toast.
-  const refreshAfter = useEffectEvent(async (task: Promise<void>) => {
-    await task.catch(adapters.logger.logError);
-    dispatch(baseApi.util.invalidateTags(['Reminder', 'NotificationStatus']));
-  });
+  const refreshAfter = useCallback(
+    async (task: Promise<void>) => {
+      await task.catch(adapters.logger.logError);
+      dispatch(baseApi.util.invalidateTags(['Reminder', 'NotificationStatus']));
+    },
+    [adapters, dispatch],
+  );
+
+  useSettlementListener(() => refreshAfter(reconcileReminders(adapters)));
 
   useEffect(() => {
     const isNewlyPrivate = lockEnabled && !wasLockEnabledRef.current;
     wasLockEnabledRef.current = lockEnabled;
     refreshAfter(isNewlyPrivate ? resetNotifications(adapters) : reconcileReminders(adapters));
-  }, [adapters, lockEnabled, language, currencySymbol, decimals]);
+  }, [adapters, refreshAfter, lockEnabled, language, currencySymbol, decimals]);
 
   useEffect(
     () =>
@@ -37,7 +46,7 @@ export function ReminderListener(): null {
           refreshAfter(reconcileReminders(adapters));
         }
       }),
-    [adapters],
+    [adapters, refreshAfter],
   );
 
   useEffect(
@@ -48,7 +57,7 @@ export function ReminderListener(): null {
           requestNavigation(event);
         }
       }),
-    [adapters, requestNavigation],
+    [adapters, refreshAfter, requestNavigation],
   );
 
   return null;

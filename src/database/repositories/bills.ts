@@ -1,25 +1,16 @@
 import type { SqlExecutor } from '../../adapters/database';
 import type { DateMove } from '../../domain/bills';
 import type { BillOccurrence } from '../../types/reminder';
+import { selectRow } from '../sql';
 
-const SETTLEMENTS = `SELECT billReminderId AS reminderId, billDueDate AS dueDate FROM transactions
-  WHERE billReminderId IS NOT NULL
-  UNION SELECT reminderId, dueDate FROM billSkips`;
-
-/** Returns the paid or skipped occurrences of every bill. */
-export function listSettlements(executor: SqlExecutor): Promise<BillOccurrence[]> {
-  return executor.execute(SETTLEMENTS);
-}
-
-export async function listSettledDates(
-  executor: SqlExecutor,
-  reminderId: string,
-): Promise<string[]> {
-  const rows = await executor.execute<BillOccurrence>(
-    `SELECT * FROM (${SETTLEMENTS}) WHERE reminderId = ?`,
-    [reminderId],
+/** Counts the paid and the skipped occurrences of all bills. */
+export async function countSettlements(executor: SqlExecutor): Promise<number> {
+  const { rowCount } = await selectRow<{ rowCount: number }>(
+    executor,
+    `SELECT (SELECT count(*) FROM transactions WHERE billReminderId IS NOT NULL)
+       + (SELECT count(*) FROM billSkips) AS rowCount`,
   );
-  return rows.map(row => row.dueDate);
+  return rowCount;
 }
 
 export function listBillSkips(

@@ -1,6 +1,6 @@
 import type { SqlExecutor, SqlValue } from '../../adapters/database';
 import { hasBill } from '../../domain/bills';
-import { getNotifyTime } from '../../domain/recurrence';
+import { getNotifyTime } from '../../domain/notifyTimes';
 import type { BillReminder, ListedReminder, Reminder } from '../../types/reminder';
 import { selectRow, updateRow, upsertRow, type SqlRow } from '../sql';
 
@@ -8,16 +8,21 @@ export const PAST_PAGE_SIZE = 50;
 
 export type PastCursor = Pick<Reminder, 'fireAt' | 'id'>;
 
-interface ReminderRow extends SqlRow<Omit<Reminder, 'bill'>> {
+interface ReminderRow extends SqlRow<Omit<Reminder, 'bill' | 'settledDates'>> {
   billAmount: number | null;
   billCategoryId: string | null;
   billWalletId: string | null;
   billStartDate: string | null;
   billCarriedDates: string;
+  settledDates: string;
 }
 
 const COLUMNS = `id, title, fireAt, utcOffsetMinutes, repeat, state, isAwaitingPermission, snoozedUntil,
-  noteId, notificationId, billAmount, billCategoryId, billWalletId, billStartDate, billCarriedDates`;
+  noteId, notificationId, billAmount, billCategoryId, billWalletId, billStartDate, billCarriedDates,
+  (SELECT json_group_array(dueDate) FROM (
+     SELECT billDueDate AS dueDate FROM transactions WHERE billReminderId = reminders.id
+     UNION SELECT dueDate FROM billSkips WHERE reminderId = reminders.id
+   )) AS settledDates`;
 
 /** Parameter 1 is the current time. */
 const IS_UPCOMING = "(repeat <> 'none' OR max(fireAt, coalesce(snoozedUntil, fireAt)) > ?1)";
@@ -35,7 +40,9 @@ function toReminder(row: ReminderRow): Reminder {
           startDate: billStartDate,
           carriedDates: JSON.parse(billCarriedDates),
         };
-  return { ...fields, isAwaitingPermission: row.isAwaitingPermission === 1, bill };
+  // Payments outlive a bill that was removed from its reminder.
+  const settledDates = bill ? JSON.parse(row.settledDates) : [];
+  return { ...fields, isAwaitingPermission: row.isAwaitingPermission === 1, bill, settledDates };
 }
 
 async function selectReminders(
@@ -128,7 +135,7 @@ async function findExistingId(
 /** Drops a link whose record was deleted while the editor or the undo toast was open. */
 export async function upsertReminder(
   executor: SqlExecutor,
-  { bill, ...fields }: Reminder,
+  { bill, settledDates: _derivedDates, ...fields }: Reminder,
 ): Promise<void> {
   await upsertRow(executor, 'reminders', {
     ...fields,

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createNote, createSeededAdapters } from '../../../test/factories';
 import { addReminder, pickReminderTime, startReminder } from '../../../test/reminderEditor';
-import { createReminder, listTriggerTimes, setLocalTime } from '../../../test/reminderFactories';
+import {
+  createBillReminder,
+  createReminder,
+  listTriggerTimes,
+  setLocalTime,
+} from '../../../test/reminderFactories';
 import {
   enterText,
   pressButton,
@@ -9,6 +14,7 @@ import {
   selectOption,
   selectTab,
 } from '../../../test/renderApp';
+import { deleteReminderRow } from '../../database/repositories/reminders';
 
 const PAST_TIME_ERROR = 'That time has passed. Choose a later one.';
 
@@ -111,6 +117,32 @@ test('asks before discarding changes', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('keeps the hundredths of a bill amount that is displayed rounded', async () => {
+  await createBillReminder(adapters, { bill: { amount: 1050 } });
+  await renderApp(adapters);
+  await selectTab('Reminders');
+  await pressButton(/^Rent,/);
+
+  await pressButton('Bill, Rp11');
+  await pressButton('Done');
+  await pressButton('Save reminder');
+
+  expect(await adapters.database.execute('SELECT billAmount FROM reminders')).toEqual([
+    { billAmount: 1050 },
+  ]);
+});
+
+test('explains that a reminder no longer exists', async () => {
+  const { id } = await createReminder(adapters);
+  await renderApp(adapters);
+  await selectTab('Reminders');
+  await deleteReminderRow(adapters.database, id);
+
+  await pressButton(/^Dentist,/);
+
+  expect(screen.getByText('This reminder no longer exists.')).toBeOnTheScreen();
 });
 
 describe('linked note', () => {

@@ -1,18 +1,15 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingRecord } from '../../components/layout/MissingRecord';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { useLoadReminderForEditingQuery } from '../../state/api/remindersApi';
 import type { ScreenProps } from '../../types/navigation';
 import { ReminderForm } from './components/ReminderForm';
 
-export function ReminderEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'ReminderEditor'>): ReactElement {
+export function ReminderEditorScreen({ route }: ScreenProps<'ReminderEditor'>): ReactElement {
   const { t } = useTranslation();
   const { reminderId, ...prefill } = route.params ?? {};
   const storedQuery = useLoadReminderForEditingQuery(
@@ -27,12 +24,10 @@ export function ReminderEditorScreen({
     <Screen>
       <ScreenHeader exit="close" title={t('reminders.editor.editTitle')} />
       {stored === null ? (
-        <EmptyState
+        <MissingRecord
           icon="alarm-outline"
-          badgeIcon="trash"
           title={t('reminders.deleted')}
           message={t('reminders.missingMessage')}
-          action={{ label: t('common.back'), onPress: navigation.goBack }}
         />
       ) : (
         <QueryFallback queries={[storedQuery]} />

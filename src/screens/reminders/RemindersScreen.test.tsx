@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createSeededAdapters } from '../../../test/factories';
+import { createSeededAdapters, createTransaction } from '../../../test/factories';
 import { addReminder } from '../../../test/reminderEditor';
-import { createReminder, listTriggerTimes } from '../../../test/reminderFactories';
+import {
+  createBillReminder,
+  createReminder,
+  listTriggerTimes,
+} from '../../../test/reminderFactories';
 import {
   advanceClock,
   flushFrames,
@@ -54,6 +58,44 @@ test('counts down to the next enabled reminder', async () => {
   await advanceClock(adapters, MINUTE_MS);
 
   expect(getButton('Next, in 5 h 18 min: Dentist')).toBeOnTheScreen();
+});
+
+describe('a bill that was paid early', () => {
+  async function createPaidBill(repeat) {
+    const { id } = await createBillReminder(adapters, { repeat });
+    await createTransaction(adapters, { billReminderId: id, billDueDate: '2027-01-08' });
+  }
+
+  test.each([
+    ['monthly', 'Rent, 10:41, 8 Feb · Monthly · Rp1,500,000'],
+    ['none', 'Rent, 10:41, Once · Rp1,500,000 · Settled'],
+  ])('with repeat %s is listed as "%s"', async (repeat, rowLabel) => {
+    await createPaidBill(repeat);
+
+    await renderList();
+
+    expect(getButton(rowLabel)).toBeOnTheScreen();
+  });
+
+  test('is not the next reminder', async () => {
+    await createPaidBill('none');
+    await createReminder(adapters, { fireAt: Date.parse('2027-01-08T15:00') });
+
+    await renderList();
+
+    expect(getButton('Next, in 5 h 19 min: Dentist')).toBeOnTheScreen();
+  });
+});
+
+test('lists the reminders after a failed read is retried', async () => {
+  await createReminder(adapters);
+  const stopFailing = adapters.database.failStatements(sql => sql.includes('FROM reminders'));
+  await renderList();
+  stopFailing();
+
+  await pressButton('Retry');
+
+  expect(getSwitch()).toBeChecked();
 });
 
 test.each(['scheduled', 'disabled'])(

@@ -8,6 +8,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { MINUTE_MS } from '../../domain/localTime';
+import { hasNextNotification } from '../../domain/notifyTimes';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { baseApi } from '../../state/api/baseApi';
 import { useGetNotificationStatusQuery } from '../../state/api/notificationsApi';
@@ -60,7 +61,7 @@ export function RemindersScreen(): ReactElement {
   const now = useCurrentTime(MINUTE_MS);
   const overviewQuery = useGetReminderOverviewQuery();
   const overview = overviewQuery.data;
-  const nextReminder = overview?.upcoming.find(({ state }) => state !== 'disabled');
+  const nextReminder = overview?.upcoming.find(hasNextNotification);
   const earliestTime = overview?.upcoming[0]?.notifyAt ?? Infinity;
 
   // The time of a disabled or delayed reminder passes without a delivery event.

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { DAY_MS, getDayRange, MINUTE_MS, toLocalTimestamp } from '../../domain/localTime';
+import { isSettledAt } from '../../domain/notifyTimes';
 import type { Period } from '../../domain/recurrence';
 import type { Formatter } from '../../i18n/createFormatter';
 import type { ListedReminder } from '../../types/reminder';
@@ -58,6 +59,7 @@ export function formatRowDetails(
     hasDate && formatter.formatRelativeDate(toLocalTimestamp(notifyAt)),
     !(hasDate && repeat === 'none') && formatRepeat(reminder, formatter, t),
     bill && formatter.formatMoney(bill.amount),
+    isSettledAt(reminder, notifyAt) && t('bills.settled'),
     notifyAt === snoozedUntil && t('reminders.snoozed'),
     state === 'disabled' && t('reminders.off'),
   ]

@@ -1,12 +1,12 @@
 import { showErrorToast, showSuccessToast, showWarningToast } from '../../components/modals/toasts';
-import type { SchedulingResult } from '../../types/reminder';
 
 const RESULT_TOASTS = {
   scheduled: showSuccessToast,
+  billUpdated: showSuccessToast,
   permissionDenied: showWarningToast,
   schedulingFailed: showErrorToast,
 };
 
-export function showResultToast(result: SchedulingResult, message: string): void {
+export function showResultToast(result: keyof typeof RESULT_TOASTS, message: string): void {
   RESULT_TOASTS[result](message);
 }

@@ -1,12 +1,7 @@
 import difference from 'lodash-es/difference';
-import groupBy from 'lodash-es/groupBy';
 import sortBy from 'lodash-es/sortBy';
 import type { SqlExecutor } from '../../adapters/database';
-import {
-  listSettledDates,
-  listSettlements,
-  moveSettlement,
-} from '../../database/repositories/bills';
+import { moveSettlement } from '../../database/repositories/bills';
 import { listBillReminders } from '../../database/repositories/reminders';
 import {
   BILL_NOTICE_DAYS,
@@ -19,7 +14,6 @@ import {
 } from '../../domain/bills';
 import { DAY_MS } from '../../domain/localTime';
 import type {
-  BillDetails,
   BillReminder,
   DueBill,
   PayableBill,
@@ -27,11 +21,8 @@ import type {
   ReminderSchedule,
 } from '../../types/reminder';
 
-function toPayableBill(
-  { id, title }: Reminder,
-  { amount, categoryId, walletId }: BillDetails,
-  dueDate: string,
-): PayableBill {
+export function toPayableBill({ id, title, bill }: BillReminder, dueDate: string): PayableBill {
+  const { amount, categoryId, walletId } = bill;
   return { reminderId: id, title, amount, categoryId, walletId, dueDate };
 }
 
@@ -39,28 +30,14 @@ function toPayableBill(
 export async function listDueBills(executor: SqlExecutor, today: string): Promise<DueBill[]> {
   const lastDate = toLocalDate(parseLocalDate(today) + BILL_NOTICE_DAYS * DAY_MS, 0);
   const reminders = await listBillReminders(executor);
-  const settlements = groupBy(await listSettlements(executor), 'reminderId');
 
   const dueBills = reminders.flatMap(reminder => {
-    const settledDates = settlements[reminder.id]?.map(({ dueDate }) => dueDate) ?? [];
-    const [dueDate, ...laterDates] = difference(listDueDates(reminder, lastDate), settledDates);
+    const dueDates = listDueDates(reminder, lastDate);
+    const [dueDate, ...laterDates] = difference(dueDates, reminder.settledDates);
     const laterDueCount = laterDates.filter(date => date <= today).length;
-    return dueDate ? { ...toPayableBill(reminder, reminder.bill, dueDate), laterDueCount } : [];
+    return dueDate ? { ...toPayableBill(reminder, dueDate), laterDueCount } : [];
   });
   return sortBy(dueBills, 'dueDate', 'title');
-}
-
-/** Returns the latest occurrence on or before `lastDate`, or null when it is settled. */
-export async function findPayableBill(
-  executor: SqlExecutor,
-  reminder: BillReminder,
-  lastDate: string,
-): Promise<PayableBill | null> {
-  const dueDate = listDueDates(reminder, lastDate).at(-1);
-  const settledDates = await listSettledDates(executor, reminder.id);
-  return dueDate && !settledDates.includes(dueDate)
-    ? toPayableBill(reminder, reminder.bill, dueDate)
-    : null;
 }
 
 /** Returns the term of a bill that is being saved, and moves its payments and skips to the new dates. */
@@ -73,8 +50,7 @@ export async function applyBillSchedule(
   if (stored === null || !hasBill(stored)) {
     return { startDate: toLocalDate(now), carriedDates: [] };
   }
-  const settledDates = await listSettledDates(transaction, stored.id);
-  const { moves, ...term } = rescheduleBill(stored, schedule, settledDates, now);
+  const { moves, ...term } = rescheduleBill(stored, schedule, stored.settledDates, now);
   for (const move of moves) {
     await moveSettlement(transaction, stored.id, move);
   }

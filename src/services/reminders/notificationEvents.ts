@@ -2,12 +2,13 @@ import type { Adapters } from '../../adapters/Adapters';
 import type { NotificationEvent } from '../../adapters/notifications';
 import { findNote } from '../../database/repositories/notes';
 import { findReminder, updateReminder } from '../../database/repositories/reminders';
-import { hasBill, toLocalDate } from '../../domain/bills';
+import { hasBill } from '../../domain/bills';
 import { MINUTE_MS } from '../../domain/localTime';
+import { getNotifiedDueDate } from '../../domain/notifyTimes';
 import { parseTriggerId } from '../../domain/triggerPlan';
-import type { PayableBill, Reminder } from '../../types/reminder';
+import type { PayableBill } from '../../types/reminder';
 import { prepareDatabase } from '../startup';
-import { findPayableBill } from './bills';
+import { toPayableBill } from './bills';
 import { SNOOZE_MINUTES } from './notificationContent';
 import { reconcileReminders } from './reconcileReminders';
 import { enqueueSchedulerTask } from './schedulerQueue';
@@ -69,19 +70,6 @@ export async function handleBackgroundEvent(
   }
 }
 
-/** Returns the local date on which the notification of a trigger was displayed. */
-function getNotifiedDate(
-  { repeat, utcOffsetMinutes }: Reminder,
-  triggerTime: number,
-  now: number,
-): string {
-  if (repeat === 'none') {
-    return toLocalDate(triggerTime, utcOffsetMinutes);
-  }
-  // A repeating trigger keeps the id of its first occurrence, and displays only its latest.
-  return toLocalDate(repeat === 'daily' || repeat === 'weekly' ? now : triggerTime);
-}
-
 /** Returns what a press or "Mark as paid" opens, or null when the reminder no longer exists. */
 export async function findNotificationTarget(
   { clock, database }: Adapters,
@@ -93,9 +81,10 @@ export async function findNotificationTarget(
     return null;
   }
   if (type === 'pay' && hasBill(reminder)) {
-    const lastDate = getNotifiedDate(reminder, fireAt, clock.getCurrentTime());
-    const bill = await findPayableBill(database, reminder, lastDate);
-    return bill ? { kind: 'bill', bill } : { kind: 'settledBill' };
+    const dueDate = getNotifiedDueDate(reminder, fireAt, clock.getCurrentTime());
+    return reminder.settledDates.includes(dueDate)
+      ? { kind: 'settledBill' }
+      : { kind: 'bill', bill: toPayableBill(reminder, dueDate) };
   }
   const note = reminder.noteId === null ? null : await findNote(database, reminder.noteId);
   return note?.deletedAt === null

@@ -5,7 +5,7 @@ import {
   updateReminderState,
 } from '../../database/repositories/reminders';
 import { enqueueSchedulerTask } from './schedulerQueue';
-import { syncTriggers } from './syncTriggers';
+import { dismissSettledNotifications, syncTriggers } from './syncTriggers';
 
 async function updateStates({ clock, database, notifications }: Adapters): Promise<void> {
   const now = clock.getCurrentTime();
@@ -26,7 +26,9 @@ export function reconcileReminders(adapters: Adapters): Promise<void> {
   return enqueueSchedulerTask(adapters, async () => {
     // A failed write, as on a full disk, must not prevent lost alarms from being re-created.
     await updateStates(adapters).catch(adapters.logger.logError);
-    await syncTriggers(adapters, 'all');
+    // Any listed trigger may have lost its alarm, or may hold text in an earlier language.
+    await syncTriggers(adapters, () => true);
+    await dismissSettledNotifications(adapters);
   });
 }
 

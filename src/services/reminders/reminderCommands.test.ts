@@ -141,3 +141,14 @@ test('restores a reminder whose note was purged in the meantime', async () => {
 
   expect(await findStored()).toMatchObject({ noteId: null, state: 'scheduled' });
 });
+
+test('re-creates the alarm of an edited reminder whose cancelled trigger is still listed', async () => {
+  const { notifications } = adapters;
+  await saveReminder(adapters, INPUT);
+  const staleIds = await notifications.listTriggerIds();
+  notifications.listTriggerIds = async () => staleIds;
+
+  await saveReminder(adapters, { ...INPUT, title: 'Pay the rent' });
+
+  expect([...notifications.triggers.values()]).toMatchObject([{ title: 'Pay the rent' }]);
+});

@@ -1,3 +1,4 @@
+import isEqual from 'lodash-es/isEqual';
 import type { Adapters } from '../../adapters/Adapters';
 import { insertBillSkip, listBillSkips } from '../../database/repositories/bills';
 import {
@@ -8,7 +9,8 @@ import {
 } from '../../database/repositories/reminders';
 import { getUtcOffsetMinutes } from '../../domain/localTime';
 import { getAnchor, isElapsed } from '../../domain/recurrence';
-import { buildReminder, truncateToMinute } from '../../domain/reminders';
+import { buildReminder, toReminderInput, truncateToMinute } from '../../domain/reminders';
+import type { PlannedTrigger } from '../../domain/triggerPlan';
 import type {
   BillOccurrence,
   Reminder,
@@ -25,6 +27,9 @@ import { cancelReminderNotifications, syncTriggers } from './syncTriggers';
 /** "elapsed" is a one-time reminder whose time has passed; nothing was written. */
 export type EnableResult = SchedulingResult | 'elapsed';
 
+/** "billUpdated" is an edit of an elapsed bill, which has nothing to schedule. */
+export type SaveResult = EnableResult | 'billUpdated';
+
 export interface DeletedReminder {
   reminder: Reminder;
   skips: BillOccurrence[];
@@ -32,10 +37,12 @@ export interface DeletedReminder {
 
 /** Replaces the notifications of a reminder whose row has changed. Returns false on a failure. */
 async function replaceNotifications(adapters: Adapters, reminderId: string): Promise<boolean> {
+  const isOwnTrigger = ({ reminder }: PlannedTrigger): boolean => reminder.id === reminderId;
   try {
     await cancelReminderNotifications(adapters, reminderId);
-    const failedTriggers = await syncTriggers(adapters, 'missing');
-    return !failedTriggers.some(trigger => trigger.reminder.id === reminderId);
+    // On Android, Notifee resolves a cancellation before it removes the trigger from its list.
+    const failedTriggers = await syncTriggers(adapters, isOwnTrigger);
+    return !failedTriggers.some(isOwnTrigger);
   } catch (error) {
     adapters.logger.logError(error);
     return false;
@@ -83,24 +90,47 @@ function resolveSchedule(
     : { fireAt, utcOffsetMinutes: getUtcOffsetMinutes(fireAt), repeat };
 }
 
-/** Inserts or updates by `id`, and enables the reminder. */
-export function saveReminder(adapters: Adapters, values: ReminderInput): Promise<EnableResult> {
-  const { clock, database } = adapters;
-  const input = { ...values, title: values.title.trim(), fireAt: truncateToMinute(values.fireAt) };
+function writeReminder(
+  { clock, database }: Adapters,
+  input: ReminderInput,
+  state: Reminder['state'],
+  isAwaitingPermission: boolean,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const stored = await findReminder(transaction, input.id);
+    const schedule = resolveSchedule(stored, input);
+    const bill = input.bill && {
+      ...input.bill,
+      ...(await applyBillSchedule(transaction, stored, schedule, clock.getCurrentTime())),
+    };
+    await upsertReminder(
+      transaction,
+      buildReminder({ ...input, ...schedule, state, isAwaitingPermission, bill }),
+    );
+  });
+}
 
+/** A one-time bill stays due after its time, so its details can change while its date does not. */
+function isElapsedBillEdit(stored: Reminder, input: ReminderInput, now: number): boolean {
+  const hasSameSchedule = stored.repeat === input.repeat && stored.fireAt === input.fireAt;
+  const hasChanges = !isEqual(input, toReminderInput(stored));
+  return stored.bill !== null && isElapsed(stored, now) && hasSameSchedule && hasChanges;
+}
+
+/** Inserts or updates by `id`, and enables the reminder. */
+export async function saveReminder(adapters: Adapters, values: ReminderInput): Promise<SaveResult> {
+  const input = { ...values, title: values.title.trim(), fireAt: truncateToMinute(values.fireAt) };
+  const stored = await findReminder(adapters.database, input.id);
+
+  if (stored && isElapsedBillEdit(stored, input, adapters.clock.getCurrentTime())) {
+    await enqueueSchedulerTask(adapters, async () => {
+      await writeReminder(adapters, input, stored.state, false);
+      await replaceNotifications(adapters, input.id);
+    });
+    return 'billUpdated';
+  }
   return writeAndSchedule(adapters, input, (state, isAwaitingPermission) =>
-    database.runTransaction(async transaction => {
-      const stored = await findReminder(transaction, input.id);
-      const schedule = resolveSchedule(stored, input);
-      const bill = input.bill && {
-        ...input.bill,
-        ...(await applyBillSchedule(transaction, stored, schedule, clock.getCurrentTime())),
-      };
-      await upsertReminder(
-        transaction,
-        buildReminder({ ...input, ...schedule, state, isAwaitingPermission, bill }),
-      );
-    }),
+    writeReminder(adapters, input, state, isAwaitingPermission),
   );
 }
 

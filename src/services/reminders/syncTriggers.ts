@@ -2,7 +2,12 @@
 import difference from 'lodash-es/difference';
 import union from 'lodash-es/union';
 import type { Adapters } from '../../adapters/Adapters';
-import { listEnabledReminders, updateReminder } from '../../database/repositories/reminders';
+import {
+  findReminder,
+  listEnabledReminders,
+  updateReminder,
+} from '../../database/repositories/reminders';
+import { getNotifiedDueDate, isSettledAt } from '../../domain/notifyTimes';
 import {
   MAX_TRIGGER_COUNT,
   parseTriggerId,
@@ -23,6 +28,22 @@ export async function cancelReminderNotifications(
   );
   for (const notificationId of notificationIds) {
     if (parseTriggerId(notificationId).reminderId === reminderId) {
+      await notifications.cancel(notificationId);
+    }
+  }
+}
+
+/** Removes each displayed notification whose bill has since been paid or skipped. */
+export async function dismissSettledNotifications({
+  clock,
+  database,
+  notifications,
+}: Adapters): Promise<void> {
+  const now = clock.getCurrentTime();
+  for (const notificationId of await notifications.listDisplayedIds()) {
+    const { reminderId, fireAt } = parseTriggerId(notificationId);
+    const reminder = await findReminder(database, reminderId);
+    if (reminder?.settledDates.includes(getNotifiedDueDate(reminder, fireAt, now))) {
       await notifications.cancel(notificationId);
     }
   }
@@ -58,11 +79,11 @@ async function scheduleTriggers(
 
 /**
  * Makes the scheduler hold exactly the planned triggers, and returns those that it rejected.
- * Scope "all" also re-creates the listed ones, whose alarm may be lost or whose text may be stale.
+ * A trigger that the scheduler already lists is created again only when `isStale` says so.
  */
 export async function syncTriggers(
   adapters: Adapters,
-  scope: 'all' | 'missing',
+  isStale: (trigger: PlannedTrigger) => boolean,
 ): Promise<PlannedTrigger[]> {
   const { clock, database, notifications } = adapters;
   const listedIds = await notifications.listTriggerIds();
@@ -74,8 +95,10 @@ export async function syncTriggers(
   function isPendingDelivery(triggerId: string): boolean {
     const { reminderId, fireAt } = parseTriggerId(triggerId);
     const isRecentlyDue = fireAt > pendingSince && fireAt <= now;
-    const isEnabled = reminders.some(({ id }) => id === reminderId);
-    return isRecentlyDue && isEnabled && !displayedIds.includes(triggerId);
+    const isNeeded = reminders.some(
+      reminder => reminder.id === reminderId && !isSettledAt(reminder, fireAt),
+    );
+    return isRecentlyDue && isNeeded && !displayedIds.includes(triggerId);
   }
 
   const retainedIds = listedIds.filter(id => id === TEST_NOTIFICATION_ID || isPendingDelivery(id));
@@ -87,7 +110,7 @@ export async function syncTriggers(
 
   const failedTriggers = await scheduleTriggers(
     adapters,
-    scope === 'all' ? plan : plan.filter(trigger => !listedIds.includes(trigger.id)),
+    plan.filter(trigger => isStale(trigger) || !listedIds.includes(trigger.id)),
   );
   const heldTriggers = difference(plan, failedTriggers);
   for (const reminder of reminders) {

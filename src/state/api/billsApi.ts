@@ -1,4 +1,8 @@
-import { deleteBillSkip, insertBillSkip } from '../../database/repositories/bills';
+import {
+  countSettlements,
+  deleteBillSkip,
+  insertBillSkip,
+} from '../../database/repositories/bills';
 import { listDueBills } from '../../services/reminders/bills';
 import type { BillOccurrence, DueBill } from '../../types/reminder';
 import { baseApi, createQueryFn } from './baseApi';
@@ -9,6 +13,10 @@ export const billsApi = baseApi.injectEndpoints({
     listDueBills: build.query<DueBill[], string>({
       queryFn: createQueryFn(({ database }, today) => listDueBills(database, today)),
       providesTags: ['Reminder', 'Transaction', 'Wallet'],
+    }),
+    countSettlements: build.query<number, void>({
+      queryFn: createQueryFn(({ database }) => countSettlements(database)),
+      providesTags: ['Reminder', 'Transaction'],
     }),
     skipBill: build.mutation<void, BillOccurrence>({
       queryFn: createQueryFn(({ database }, occurrence) => insertBillSkip(database, occurrence)),
@@ -21,4 +29,9 @@ export const billsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useListDueBillsQuery, useSkipBillMutation, useUndoBillSkipMutation } = billsApi;
+export const {
+  useListDueBillsQuery,
+  useCountSettlementsQuery,
+  useSkipBillMutation,
+  useUndoBillSkipMutation,
+} = billsApi;

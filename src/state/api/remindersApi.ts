@@ -14,6 +14,7 @@ import {
   saveReminder,
   type DeletedReminder,
   type EnableResult,
+  type SaveResult,
 } from '../../services/reminders/reminderCommands';
 import type { ListedReminder, Reminder, ReminderInput } from '../../types/reminder';
 import { baseApi, createQueryFn } from './baseApi';
@@ -50,7 +51,7 @@ export const remindersApi = baseApi.injectEndpoints({
       queryFn: createQueryFn(({ database }, { id }) => findReminder(database, id)),
       keepUnusedDataFor: 0,
     }),
-    saveReminder: build.mutation<EnableResult, ReminderInput>({
+    saveReminder: build.mutation<SaveResult, ReminderInput>({
       queryFn: createQueryFn(saveReminder),
       invalidatesTags: ['Reminder', 'NotificationStatus'],
     }),

@@ -8,6 +8,7 @@ export const bills = {
   markPaid: 'Mark as paid',
   skip: 'Skip',
   skipped: 'Bill skipped',
+  settled: 'Settled',
   alreadySettled: 'This bill is already paid or skipped.',
   overdue: 'Overdue',
   moreDue: '+{{total}} more due',

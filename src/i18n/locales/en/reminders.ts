@@ -22,6 +22,7 @@ export const reminders = {
   repeats: { none: 'None', daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
   results: {
     scheduled: 'Reminder saved',
+    billUpdated: 'Changes saved',
     permissionDenied: 'Saved, but off until you allow notifications.',
     schedulingFailed: 'Couldn’t set this reminder, so it’s off. Try switching it on again.',
   },
@@ -70,7 +71,8 @@ export const reminders = {
   restrictions: {
     permission: {
       title: 'Notifications are off',
-      message: 'Allow notifications for Bekal, and the reminders waiting for them switch on.',
+      message:
+        'Allow notifications for Bekal, and your waiting reminders will switch on by themselves.',
     },
     channel: {
       title: 'Reminder notifications are blocked',

@@ -10,6 +10,7 @@ export const bills: typeof en.bills = {
   markPaid: 'Tandai lunas',
   skip: 'Lewati',
   skipped: 'Tagihan dilewati',
+  settled: 'Sudah beres',
   alreadySettled: 'Tagihan ini sudah lunas atau dilewati.',
   overdue: 'Terlambat',
   moreDue: '+{{total}} lagi',

@@ -30,6 +30,7 @@ export const reminders: typeof en.reminders = {
   },
   results: {
     scheduled: 'Pengingat disimpan',
+    billUpdated: 'Perubahan disimpan',
     permissionDenied: 'Tersimpan, tapi nonaktif sampai kamu mengizinkan notifikasi.',
     schedulingFailed: 'Pengingat gagal dipasang, jadi nonaktif. Coba aktifkan lagi.',
   },

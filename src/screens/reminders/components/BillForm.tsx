@@ -64,18 +64,24 @@ export function BillForm({ bill, onSubmit }: BillFormProps): ReactElement {
   const { t } = useTranslation();
   const { moneyFormat } = useFormatter();
   const { categoryOptions, walletOptions } = useBillOptions();
+  const initialAmountText = bill ? toAmountInput(bill.amount, moneyFormat) : '';
   const { control, formState, handleSubmit } = useForm<BillValues>({
     mode: 'onTouched',
     defaultValues: {
-      amountText: bill ? toAmountInput(bill.amount, moneyFormat) : '',
+      amountText: initialAmountText,
       categoryId: bill?.categoryId ?? null,
       walletId: bill?.walletId ?? null,
     },
   });
 
-  const handleAttach = handleSubmit(({ amountText, ...links }) =>
-    onSubmit({ amount: readValidAmount(amountText, moneyFormat.decimals), ...links }),
-  );
+  const handleAttach = handleSubmit(({ amountText, ...links }) => {
+    // An unedited amount keeps its hundredths, which the field may display rounded.
+    const amount =
+      bill && amountText === initialAmountText
+        ? bill.amount
+        : readValidAmount(amountText, moneyFormat.decimals);
+    onSubmit({ amount, ...links });
+  });
 
   const footer = (
     <WrapRow>
@@ -97,7 +103,12 @@ export function BillForm({ bill, onSubmit }: BillFormProps): ReactElement {
 
   return (
     <SheetForm hasChanges={formState.isDirty} footer={footer}>
-      <FormAmountField control={control} name="amountText" label={t('common.amount')} />
+      <FormAmountField
+        control={control}
+        name="amountText"
+        label={t('common.amount')}
+        autoFocus={bill === null}
+      />
       <View style={styles.links}>
         <LinkField
           control={control}

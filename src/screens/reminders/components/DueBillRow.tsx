@@ -46,6 +46,7 @@ export function DueBillRow({ bill }: { bill: DueBill }): ReactElement {
         subtitle={details.filter(Boolean).join(' · ')}
         amount={formatMoney(bill.amount)}
         amountColor={isOverdue ? 'danger' : 'text'}
+        onPress={() => navigation.navigate('ReminderEditor', { reminderId: bill.reminderId })}
       />
       <WrapRow style={styles.actions}>
         <Chip

@@ -1,4 +1,3 @@
-import pick from 'lodash-es/pick';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +14,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { MAX_REMINDER_TITLE_LENGTH } from '../../../domain/limits';
-import { getAnchor } from '../../../domain/recurrence';
-import { getDefaultFireTime } from '../../../domain/reminders';
+import { getDefaultFireTime, toReminderInput } from '../../../domain/reminders';
 import { truncateText } from '../../../domain/text';
 import { useSaveReminderMutation } from '../../../state/api/remindersApi';
 import { spacing } from '../../../theme';
@@ -36,11 +34,7 @@ interface ReminderFormProps {
 
 function createDefaultValues({ stored, prefill }: ReminderFormProps, now: number): ReminderInput {
   if (stored) {
-    return {
-      ...pick(stored, 'id', 'title', 'repeat', 'noteId'),
-      fireAt: getAnchor(stored),
-      bill: stored.bill && pick(stored.bill, 'amount', 'categoryId', 'walletId'),
-    };
+    return toReminderInput(stored);
   }
   return {
     id: createId(),

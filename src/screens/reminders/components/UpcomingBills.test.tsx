@@ -66,6 +66,22 @@ test('a bill from the editor can be paid although notifications are denied', asy
   expect(await getBalances(adapters)).toEqual({ Cash: 0, Bank: -750_000 });
 });
 
+test('the amount of an overdue one-time bill is edited from its row', async () => {
+  await createBillReminder(adapters, { repeat: 'none' });
+  await renderWallet();
+  await suspendApp(adapters, DAY_MS);
+
+  await pressButton(/^Rent, Overdue/);
+  await pressButton(/^Bill,/);
+  await enterText('Amount', '1600000');
+  await pressButton('Done');
+  await pressButton('Save reminder');
+
+  expect(
+    screen.getByRole('button', { name: 'Rent, Overdue · Yesterday, Rp1,600,000' }),
+  ).toBeOnTheScreen();
+});
+
 describe('a monthly bill due today', () => {
   beforeEach(() =>
     createBillReminder(adapters, { bill: { categoryId: housingId, walletId: bank.id } }),
@@ -147,11 +163,57 @@ describe('a monthly bill due today', () => {
 
   test('is not paid a second time from its notification', async () => {
     await renderWallet();
+    await suspendApp(adapters, HOUR_MS);
+    const [notificationId] = adapters.notifications.displayed.keys();
     await payBill();
 
-    await pressNotificationPayAction();
+    await runAndFlush(() => adapters.notifications.pressNotification('pay', notificationId));
 
     expect(screen.getByText('This bill is already paid or skipped.')).toBeOnTheScreen();
+  });
+
+  test('is paid once when two editors are open for it', async () => {
+    await renderWallet();
+    await pressButton('Mark as paid, Rent');
+    await pressNotificationPayAction();
+
+    await pressButton('Save expense');
+    await pressButton('Save expense');
+
+    expect(await getBalances(adapters)).toEqual({ Cash: 0, Bank: -1_500_000 });
+  });
+
+  test.each([
+    ['paid', payBill],
+    ['skipped', () => pressButton('Skip, Rent')],
+  ])('does not notify once it is %s', async (_state, settleBill) => {
+    await renderWallet();
+    await settleBill();
+
+    await suspendApp(adapters, HOUR_MS);
+
+    expect(adapters.notifications.deliveries).toEqual([]);
+  });
+
+  test('notifies after all when its expense is deleted', async () => {
+    await renderWallet();
+    await payBill();
+    await pressButton(/^Rent/);
+    await pressButton(/^Delete/);
+
+    await suspendApp(adapters, HOUR_MS);
+
+    expect(adapters.notifications.deliveries).toMatchObject([{ title: 'Rent' }]);
+  });
+
+  test('appears after a failed read is retried', async () => {
+    const stopFailing = adapters.database.failStatements(sql => sql.includes('FROM reminders'));
+    await renderWallet();
+    stopFailing();
+
+    await pressButton('Retry');
+
+    expect(queryPayButton()).toBeOnTheScreen();
   });
 
   test('is paid from an active wallet after its own is archived', async () => {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DAY_MS, toLocalTimestamp } from '../../../domain/localTime';
+import { hasNextNotification } from '../../../domain/notifyTimes';
 import type { Formatter } from '../../../i18n/createFormatter';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { useGetReminderOverviewQuery } from '../../../state/api/remindersApi';
@@ -33,8 +34,9 @@ export function useNoteReminders(): ReadonlyMap<string, NoteReminder> {
 
   return useMemo(() => {
     const noteReminders = new Map<string, NoteReminder>();
-    for (const { id, noteId, state, notifyAt, repeat } of upcoming ?? []) {
-      if (noteId !== null && state !== 'disabled' && !noteReminders.has(noteId)) {
+    for (const reminder of upcoming ?? []) {
+      const { id, noteId, notifyAt, repeat } = reminder;
+      if (noteId !== null && hasNextNotification(reminder) && !noteReminders.has(noteId)) {
         noteReminders.set(noteId, {
           reminderId: id,
           timeLabel: formatOccurrence(notifyAt, formatter),

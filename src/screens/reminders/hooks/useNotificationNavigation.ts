@@ -9,20 +9,13 @@ import { findNotificationTarget } from '../../../services/reminders/notification
 import type { RootParamList } from '../../../types/navigation';
 import { toBillPrefill } from '../billPrefill';
 
-/** Returns a function that opens the target of the latest event once the app is active and unlocked. */
+/** Returns a function that opens the target of the latest event once the app is unlocked. */
 export function useNotificationNavigation(): (event: NotificationEvent) => void {
   const { t } = useTranslation();
   const adapters = useAdapters();
   const navigation = useNavigation();
   const isLocked = useIsLocked();
   const [pendingEvent, setPendingEvent] = useState<NotificationEvent | null>(null);
-  // A press can arrive before the resume on which the lock engages.
-  const [lifecycleState, setLifecycleState] = useState(adapters.lifecycle.getState);
-
-  useEffect(() => {
-    setLifecycleState(adapters.lifecycle.getState());
-    return adapters.lifecycle.subscribe(setLifecycleState);
-  }, [adapters]);
 
   // Pushing keeps an open form, which `navigate` would reuse with other parameters.
   function pushScreen<Name extends keyof RootParamList>(
@@ -47,11 +40,11 @@ export function useNotificationNavigation(): (event: NotificationEvent) => void 
   });
 
   useEffect(() => {
-    if (pendingEvent !== null && !isLocked && lifecycleState === 'active') {
+    if (pendingEvent !== null && !isLocked) {
       setPendingEvent(null);
       openTarget(pendingEvent).catch(adapters.logger.logError);
     }
-  }, [adapters, pendingEvent, isLocked, lifecycleState]);
+  }, [adapters, pendingEvent, isLocked]);
 
   return setPendingEvent;
 }
