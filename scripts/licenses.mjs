@@ -7,13 +7,12 @@ function readManifest(directory) {
 }
 
 /** Removes hard line breaks and horizontal rules, so that the text wraps at the width of a phone. */
-function readLicenseText(path) {
+function readParagraphs(path) {
   return readFileSync(path, 'utf8')
     .replace(/^[-=]{3,}\r?$/gm, '')
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
-    .filter(Boolean)
-    .join('\n\n');
+    .filter(Boolean);
 }
 
 function describePackage(name) {
@@ -25,17 +24,25 @@ function describePackage(name) {
   if (license === null) {
     throw new Error(`Package declares no licence: name=${name}`);
   }
-  return { name, license, text: fileName ? readLicenseText(`${directory}/${fileName}`) : null };
+  return { name, license, paragraphs: fileName ? readParagraphs(`${directory}/${fileName}`) : [] };
 }
 
-const entries = [
+const packages = [
   {
     name: 'Plus Jakarta Sans',
     license: 'OFL-1.1',
-    text: readLicenseText('src/assets/fonts/OFL.txt'),
+    paragraphs: readParagraphs('src/assets/fonts/OFL.txt'),
   },
-  { name: 'Ionicons', license: 'MIT', text: null },
+  { name: 'Ionicons', license: 'MIT', paragraphs: [] },
   ...Object.keys(readManifest('.').dependencies).map(describePackage),
 ];
 
-console.log(JSON.stringify(entries, null, 2));
+// Most licences share their paragraphs, so each is stored once.
+const paragraphs = [...new Set(packages.flatMap(entry => entry.paragraphs))];
+const entries = packages.map(entry => ({
+  name: entry.name,
+  license: entry.license,
+  paragraphIndexes: entry.paragraphs.map(paragraph => paragraphs.indexOf(paragraph)),
+}));
+
+console.log(JSON.stringify({ entries, paragraphs }, null, 2));

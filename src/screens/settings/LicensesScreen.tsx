@@ -16,15 +16,21 @@ import { spacing } from '../../theme';
 interface LicenseEntry {
   name: string;
   license: string;
-  /** Null when the package ships no licence file. */
-  text: string | null;
+  /** Empty when the package ships no licence file. */
+  paragraphIndexes: number[];
+}
+
+const { entries, paragraphs } = licenses;
+
+function getLicenseText({ paragraphIndexes }: LicenseEntry): string {
+  return paragraphIndexes.map(index => paragraphs[index]).join('\n\n');
 }
 
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation();
   const padding = useContentPadding();
   const sheet = useDisclosure();
-  const [selectedEntry, setSelectedEntry] = useState<LicenseEntry>(licenses[0]!);
+  const [selectedEntry, setSelectedEntry] = useState<LicenseEntry>(entries[0]!);
 
   function showLicense(entry: LicenseEntry): void {
     setSelectedEntry(entry);
@@ -35,7 +41,7 @@ export function LicensesScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('about.licenses')} />
       <FlashList
-        data={licenses}
+        data={entries}
         keyExtractor={entry => entry.name}
         contentContainerStyle={padding}
         ListHeaderComponent={
@@ -44,7 +50,7 @@ export function LicensesScreen(): ReactElement {
           </Text>
         }
         renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === licenses.length - 1}>
+          <GroupedRow isFirst={index === 0} isLast={index === entries.length - 1}>
             <ListRow
               title={item.name}
               subtitle={item.license}
@@ -56,7 +62,8 @@ export function LicensesScreen(): ReactElement {
       />
       <Sheet {...sheet.props} title={selectedEntry.name}>
         <Text variant="caption" color="textMuted" selectable>
-          {selectedEntry.text ?? t('about.licenseSummary', { license: selectedEntry.license })}
+          {getLicenseText(selectedEntry) ||
+            t('about.licenseSummary', { license: selectedEntry.license })}
         </Text>
       </Sheet>
     </Screen>
