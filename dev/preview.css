@@ -31,6 +31,11 @@ body {
 #phone [role='alertdialog'] {
   outline: none;
 }
+/* A covered screen keeps its layout on the phone. At zero height, its lists would mount every row. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
 /* A multiline TextInput grows with its text on the phone. */
 #phone textarea {
   field-sizing: content;
@@ -40,17 +45,18 @@ body {
   width: 48px !important;
   height: 28px !important;
 }
-#phone div:has(> input[role='switch']) > :nth-child(1) {
+/* With :has() on their parent, every change to the document would restyle all of it. */
+#phone div:has(+ div + input[role='switch']) {
   height: 100% !important;
   border-radius: 14px !important;
 }
-#phone div:has(> input[role='switch']) > :nth-child(2) {
+#phone div:has(+ input[role='switch']) {
   width: 22px !important;
   height: 22px !important;
   margin: 3px !important;
   box-shadow: none !important;
 }
-#phone div:has(> input[role='switch']:checked) > :nth-child(2) {
+#phone div:has(+ input[role='switch']:checked) {
   margin-left: -25px !important;
 }
 #app {
