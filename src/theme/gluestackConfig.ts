@@ -40,7 +40,6 @@ const backdropStyle = createStyle({
 const components = createComponents({
   Button: pressableStyle,
   Fab: pressableStyle,
-  Checkbox: pressableStyle,
   Switch: createStyle({ props: { thumbColor: '$switchThumb', activeThumbColor: '$switchThumb' } }),
   ActionsheetBackdrop: backdropStyle,
   ActionsheetContent: createStyle({

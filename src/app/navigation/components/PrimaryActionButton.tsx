@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../../adapters/AdaptersContext';
@@ -16,7 +16,11 @@ const ROUTES = {
 } as const;
 
 /** The raised centre button of the tab bar. Its action follows the selected tab. */
-export function PrimaryActionButton({ tab }: { tab: TabName }): ReactElement {
+export const PrimaryActionButton = memo(function PrimaryActionButtonView({
+  tab,
+}: {
+  tab: TabName;
+}): ReactElement {
   const { t } = useTranslation();
   const { GradientView } = useAdapters();
   const { colors } = useTheme();
@@ -38,7 +42,7 @@ export function PrimaryActionButton({ tab }: { tab: TabName }): ReactElement {
       </Fab>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   ring: {

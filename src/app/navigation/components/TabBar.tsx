@@ -18,7 +18,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       key={tab}
       tab={tab}
       isSelected={tab === selectedTab}
-      onPress={() => navigation.navigate(tab)}
+      onSelect={navigation.navigate}
     />
   ));
 

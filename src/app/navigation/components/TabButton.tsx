@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
@@ -17,10 +17,14 @@ const TAB_ICONS = {
 interface TabButtonProps {
   tab: TabName;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(tab: TabName): void;
 }
 
-export function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
+export const TabButton = memo(function TabButtonView({
+  tab,
+  isSelected,
+  onSelect,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`app.tabs.${tab}`);
@@ -30,7 +34,7 @@ export function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactEl
       label={label}
       role="tab"
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(tab)}
       style={styles.tab}
     >
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
@@ -53,7 +57,7 @@ export function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactEl
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
