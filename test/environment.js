@@ -5,7 +5,10 @@ let sqlitePromise;
 /** sqlite-wasm is ESM-only, so it is imported here, outside Jest's module system, once per worker. */
 async function loadSqlite() {
   const { default: initializeSqlite } = await import('@sqlite.org/sqlite-wasm');
-  return initializeSqlite();
+  const sqlite3 = await initializeSqlite();
+  // It would print each failed statement, whose error it also throws.
+  sqlite3.config.warn = () => {};
+  return sqlite3;
 }
 
 module.exports = class SqliteEnvironment extends ReactNativeEnvironment {

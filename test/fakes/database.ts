@@ -38,6 +38,17 @@ export function createFakeDatabase(sqlite3 = globalThis.sqlite3) {
     });
   }
 
+  /** Returns the statements that `operation` executes, as `{ sql, parameters }`. */
+  async function recordStatements(operation) {
+    const statements = [];
+    const stopRecording = interceptStatements((sql, parameters) =>
+      statements.push({ sql, parameters }),
+    );
+    await operation();
+    stopRecording();
+    return statements;
+  }
+
   return {
     open: database.open,
     async execute(sql, parameters) {
@@ -56,6 +67,7 @@ export function createFakeDatabase(sqlite3 = globalThis.sqlite3) {
       }
     },
     interceptStatements,
+    recordStatements,
     failStatements,
     failWrites: () => failStatements(isWriteStatement),
   };

@@ -25,9 +25,11 @@ export function executeWasmStatement(
     if (parameters.length > 0) {
       statement.bind(parameters);
     }
+    // `statement.get({})` would decode the column names again for each row.
+    const columnNames = statement.columnCount > 0 ? statement.getColumnNames() : [];
     const rows: unknown[] = [];
     while (statement.step()) {
-      rows.push(statement.get({}));
+      rows.push(Object.fromEntries(columnNames.map((name, index) => [name, statement.get(index)])));
     }
     return rows;
   } finally {
@@ -56,6 +58,8 @@ export function createQueuedDatabase(connection: SqlExecutor & Pick<Database, 'o
           await connection.execute('COMMIT');
           return result;
         } catch (error) {
+          // As in the phone's adapter, this opens a transaction where SQLite has already rolled back.
+          await connection.execute('SAVEPOINT beforeRollback');
           await connection.execute('ROLLBACK');
           // The phone's driver wraps the error, so `instanceof` must not work here either.
           throw new Error((error as Error).message, { cause: error });

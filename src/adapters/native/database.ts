@@ -64,12 +64,19 @@ export function createNativeDatabase(): Database {
         const executor: SqlExecutor = {
           execute: (sql, parameters) => executeStatement(transaction, sql, parameters),
         };
-        const result = await callback(executor);
-        // The library's own COMMIT blocks the JS thread on fsync and is not rolled back when it
-        // fails. A COMMIT issued here is; the library then commits an empty transaction.
-        await executor.execute('COMMIT');
-        await executor.execute('BEGIN');
-        return result;
+        try {
+          const result = await callback(executor);
+          // The library's own COMMIT blocks the JS thread on fsync and is not rolled back when it
+          // fails. A COMMIT issued here is; the library then commits an empty transaction.
+          await executor.execute('COMMIT');
+          await executor.execute('BEGIN');
+          return result;
+        } catch (error) {
+          // On a full disk SQLite may roll back by itself, and the failure of the library's ROLLBACK
+          // would then replace `error`. A savepoint opens a transaction if none is active.
+          await executor.execute('SAVEPOINT beforeRollback');
+          throw error;
+        }
       }),
   };
 }
