@@ -47,6 +47,7 @@ export function TextField({
   style,
   ref,
   autoFocus,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -89,6 +90,8 @@ export function TextField({
             returnKeyType="done"
             {...inputProps}
             ref={inputRef}
+            // While this is set, Android selects all again at the next layout, which typing can cause.
+            selectTextOnFocus={selectTextOnFocus && !isFocused}
             onFocus={event => {
               setIsFocused(true);
               onFocus?.(event);

@@ -54,6 +54,14 @@ describe('result', () => {
   });
 });
 
+test('a percent field stops selecting its text once it has the focus', () => {
+  expect(screen.getByLabelText('Discount')).toHaveProp('selectTextOnFocus', true);
+
+  fireEvent(screen.getByLabelText('Discount'), 'focus');
+
+  expect(screen.getByLabelText('Discount')).toHaveProp('selectTextOnFocus', false);
+});
+
 describe('chips', () => {
   test('fill the discount and the tax', async () => {
     await selectOption('Discount 50%');
