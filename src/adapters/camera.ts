@@ -7,7 +7,7 @@ export interface CameraViewProps {
   /** The camera streams and detects only while this is true. */
   isActive: boolean;
   isTorchOn: boolean;
-  /** Called for every frame that contains a readable code. */
+  /** Called for each readable code of every frame. */
   onDetect(code: ScannedCode): void;
   /** The camera has stopped working; mounting the view again retries. */
   onError(error: Error): void;

@@ -34,7 +34,6 @@ export function CameraView({ onDetect, ...cameraProps }: CameraViewProps): React
       const format = FORMATS[barcode.format];
       if (format && barcode.rawValue) {
         onDetect({ format, value: barcode.rawValue });
-        return;
       }
     }
   }

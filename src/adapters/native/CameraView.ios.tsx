@@ -34,7 +34,6 @@ export function CameraView({ onDetect, ...cameraProps }: CameraViewProps): React
       const format = FORMATS[type];
       if (format && value) {
         onDetect({ format, value });
-        return;
       }
     }
   }

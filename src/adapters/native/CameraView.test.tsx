@@ -93,12 +93,15 @@ describe.each([
     expect(props.onDetect).not.toHaveBeenCalled();
   });
 
-  test('reports only the first readable code of a frame', () => {
+  test('reports every readable code of a frame', () => {
     render(<CameraView {...props} />);
 
     emitFrame([undefined, 'first', 'second'].map(value => createCode('aztec', value)));
 
-    expect(props.onDetect.mock.calls).toEqual([[{ format: 'AZTEC', value: 'first' }]]);
+    expect(props.onDetect.mock.calls).toEqual([
+      [{ format: 'AZTEC', value: 'first' }],
+      [{ format: 'AZTEC', value: 'second' }],
+    ]);
   });
 
   test('passes the same format array on every render', () => {

@@ -3,6 +3,7 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useIsLocked } from '../../hooks/useIsLocked';
+import { useListRecentScansQuery } from '../../state/api/scansApi';
 import { CameraUnavailable } from './components/CameraUnavailable';
 import { ScanResultSheet } from './components/ScanResultSheet';
 import { ScanRow } from './components/ScanRow';
@@ -20,6 +21,9 @@ export function ScannerScreen(): ReactElement {
   const isLocked = useIsLocked();
   const isCameraActive = isFocused && isForeground && !isLocked && !sheetProps.isOpen;
   const handleDetect = useCodeDetection(isCameraActive, selectScan);
+  const { data: latestScans } = useListRecentScansQuery(1);
+  // The result of this visit, unless it has been deleted from the history since.
+  const lastScan = latestScans?.find(scan => scan.id === selectedScan?.id);
 
   return (
     <>
@@ -31,9 +35,9 @@ export function ScannerScreen(): ReactElement {
           onDetect={handleDetect}
           onError={reportError}
         >
-          {selectedScan && !sheetProps.isOpen && (
+          {lastScan && !sheetProps.isOpen && (
             <RowGroup>
-              <ScanRow scan={selectedScan} onPress={selectScan} />
+              <ScanRow scan={lastScan} onPress={selectScan} />
             </RowGroup>
           )}
         </Viewfinder>

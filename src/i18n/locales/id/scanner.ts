@@ -7,17 +7,17 @@ export const scanner: typeof en.scanner = {
   turnTorchOn: 'Nyalakan senter',
   turnTorchOff: 'Matikan senter',
   torchError: 'Senter sedang tidak bisa dipakai.',
-  settingsError: 'Pengaturan gagal dibuka. Cari Bekal di pengaturan ponselmu.',
+  settingsError: 'Pengaturan gagal dibuka. Cari Bekal di pengaturan HP.',
   camera: {
     asking: {
       title: 'Izinkan kamera untuk memindai',
       message:
-        'Bekal hanya memakainya untuk membaca kode. Gambar tidak pernah keluar dari ponselmu.',
+        'Bekal hanya memakainya untuk membaca kode. Gambar tidak pernah keluar dari HP kamu.',
     },
     denied: {
       title: 'Kamera belum diizinkan',
       message:
-        'Izinkan kamera untuk memindai kode QR dan barcode. Gambar tidak pernah keluar dari ponselmu.',
+        'Izinkan kamera untuk memindai kode QR dan barcode. Gambar tidak pernah keluar dari HP kamu.',
     },
     missing: {
       title: 'Kamera tidak ditemukan',
@@ -41,7 +41,7 @@ export const scanner: typeof en.scanner = {
     qris: 'Bekal hanya mencatat. Bayar lewat aplikasi bank atau dompet digitalmu.',
     uri: 'Demi keamananmu, Bekal hanya membuka tautan web biasa.',
   },
-  saveAsNote: 'Simpan catatan',
+  saveAsNote: 'Jadikan catatan',
   noteSaved: 'Tersimpan di Catatan',
   link: {
     open: 'Buka tautan',
@@ -49,7 +49,7 @@ export const scanner: typeof en.scanner = {
     confirmMessage: 'Periksa alamatnya, dan lanjutkan hanya kalau kamu percaya.',
     confirm: 'Buka di browser',
     unencrypted: 'Situs ini tidak aman. Jangan masukkan kata sandi atau nomor kartu.',
-    openError: 'Tautan gagal dibuka. Pastikan ada browser di ponselmu.',
+    openError: 'Tautan gagal dibuka. Pastikan ada browser di HP kamu.',
   },
   wifi: {
     password: 'Kata sandi',

@@ -45,6 +45,15 @@ test('saves the value as a note', async () => {
   expect(await listNotes()).toEqual([{ title: 'example.com', body: 'https://example.com/menu' }]);
 });
 
+test('saves a link whose host is longer than a note title', async () => {
+  const url = `https://${'a'.repeat(200)}.example`;
+  await scanCode(adapters, url);
+
+  await pressButton('Save as note');
+
+  expect(await listNotes()).toEqual([{ title: 'a'.repeat(200), body: url }]);
+});
+
 test('saves one note on a double tap', async () => {
   await scanCode(adapters, 'Table 12');
   const button = screen.getByRole('button', { name: 'Save as note' });

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -35,8 +35,6 @@ export function ScanResultSheet({
 }: ScanResultSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // A sheet draws above every screen, including one that a notification or a deep link opens.
-  const isFocused = useIsFocused();
   const { moneyFormat } = useFormatter();
   const { copyText } = useTextActions();
   const [findMerchant] = useLazyFindMerchantQuery();
@@ -67,7 +65,7 @@ export function ScanResultSheet({
   return (
     <>
       <Sheet
-        isOpen={isOpen && isFocused && !linkDialog.props.isOpen}
+        isOpen={isOpen && !linkDialog.props.isOpen}
         onClose={onClose}
         title={description.name ?? description.kindLabel}
         heading={<ScanHeading description={description} />}

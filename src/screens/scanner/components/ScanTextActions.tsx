@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showSuccessToast } from '../../../components/modals/toasts';
-import { createTextContent } from '../../../domain/notes';
+import { createTextContent, MAX_NOTE_TITLE_LENGTH } from '../../../domain/notes';
+import { truncateText } from '../../../domain/text';
 import { useTextActions } from '../../../hooks/useTextActions';
 import { useSaveNoteMutation } from '../../../state/api/notesApi';
 import { spacing } from '../../../theme';
@@ -35,7 +36,8 @@ export function ScanTextActions({
       : value;
 
   async function handleSaveNote(): Promise<void> {
-    const content = { ...createTextContent(readableText), title: name };
+    const title = truncateText(name, MAX_NOTE_TITLE_LENGTH);
+    const content = { ...createTextContent(readableText), title };
     const { error } = await saveNote({ id: noteId, content });
     if (!error) {
       showSuccessToast(t('scanner.noteSaved'));

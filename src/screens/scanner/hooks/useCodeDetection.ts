@@ -18,30 +18,36 @@ export function useCodeDetection(
   const { clock, vibration } = useAdapters();
   const [saveScan] = useSaveScanMutation();
   const detectionTimesRef = useRef(new Map<string, number>());
-  const presentedValueRef = useRef<string | null>(null);
+  const isPresentingRef = useRef(false);
 
-  // The code is usually still in view when its sheet closes, so its duplicate window restarts.
+  // The codes are usually still in view when the sheet closes, so their duplicate windows restart.
+  // Restarting only the last would let two codes on one package open their sheets in turn, forever.
   useEffect(() => {
-    if (isCameraActive && presentedValueRef.current !== null) {
-      detectionTimesRef.current.set(presentedValueRef.current, clock.getCurrentTime());
-      presentedValueRef.current = null;
+    if (isCameraActive && isPresentingRef.current) {
+      for (const value of detectionTimesRef.current.keys()) {
+        detectionTimesRef.current.set(value, clock.getCurrentTime());
+      }
+      isPresentingRef.current = false;
     }
   }, [isCameraActive, clock]);
 
   return function handleDetect(detectedCode) {
-    if (!isCameraActive || presentedValueRef.current !== null) {
+    if (!isCameraActive || isPresentingRef.current) {
       return;
     }
     const code = normalizeScannedCode(detectedCode);
     const now = clock.getCurrentTime();
-    const lastDetectedAt = detectionTimesRef.current.get(code.value) ?? -Infinity;
-    detectionTimesRef.current.set(code.value, now);
-    if (now - lastDetectedAt < DUPLICATE_WINDOW_MS) {
+    const recentTimes = new Map(
+      [...detectionTimesRef.current].filter(([, time]) => now - time < DUPLICATE_WINDOW_MS),
+    );
+    const isDuplicate = recentTimes.has(code.value);
+    detectionTimesRef.current = recentTimes.set(code.value, now);
+    if (isDuplicate) {
       return;
     }
 
     const scan = { ...code, id: createId(), scannedAt: now };
-    presentedValueRef.current = code.value;
+    isPresentingRef.current = true;
     vibration.vibrate();
     saveScan(scan);
     onScan(scan);
