@@ -14,7 +14,7 @@ export function PercentField(props: Omit<TextFieldProps, 'errorMessage'>): React
       inputMode="decimal"
       selectTextOnFocus
       {...props}
-      errorMessage={error === null ? undefined : t(`discount.percentErrors.${error}`)}
+      errorMessage={error === null ? undefined : t(`common.percentErrors.${error}`)}
     />
   );
 }

@@ -28,6 +28,7 @@ import {
 } from './discountDraft';
 
 const DISCOUNT_PERCENTS = [5, 10, 20, 25, 30, 50];
+const EXTRA_DISCOUNT_PERCENTS = [5, 10, 20, 25, 30];
 const TAX_PERCENTS = [0, 10, 11, 12];
 
 interface FieldProps {
@@ -45,7 +46,7 @@ export function DiscountScreen({ navigation }: ScreenProps<'Discount'>): ReactEl
   const [lastFocusedField, setLastFocusedField] = useState<keyof DiscountDraft>('price');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { result, amountErrors } = evaluateDiscountDraft(draft, moneyFormat.decimals);
-  const expenseError = result ? findExpenseError(result.finalPrice) : 'invalidInput';
+  const expenseError = result && findExpenseError(result.finalPrice);
   const isExtraTargeted = lastFocusedField === 'extraDiscount';
 
   function getFieldProps(name: keyof DiscountDraft): FieldProps {
@@ -65,8 +66,9 @@ export function DiscountScreen({ navigation }: ScreenProps<'Discount'>): ReactEl
   }
 
   function handleSave(): void {
-    setIsSubmitted(expenseError !== null);
-    if (result && !expenseError) {
+    const canSave = result !== null && expenseError === null;
+    setIsSubmitted(!canSave);
+    if (canSave) {
       Keyboard.dismiss();
       navigation.navigate('TransactionEditor', { prefill: { amount: result.finalPrice } });
     }
@@ -74,6 +76,7 @@ export function DiscountScreen({ navigation }: ScreenProps<'Discount'>): ReactEl
 
   const saveAction = (
     <>
+      {isSubmitted && !result && <FieldError message={t('common.invalidFields')} />}
       {isSubmitted && expenseError && (
         <FieldError
           message={t(`discount.expenseErrors.${expenseError}`, {
@@ -114,7 +117,7 @@ export function DiscountScreen({ navigation }: ScreenProps<'Discount'>): ReactEl
           </FieldRow>
           <PercentChips
             {...getFieldProps(isExtraTargeted ? 'extraDiscount' : 'discount')}
-            percents={DISCOUNT_PERCENTS}
+            percents={isExtraTargeted ? EXTRA_DISCOUNT_PERCENTS : DISCOUNT_PERCENTS}
             prefix={isExtraTargeted ? '+' : ''}
           />
           <FieldRow>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useContentPadding } from '../../components/layout/useContentPadding';
 import { GroupedRow } from '../../components/lists/GroupedRow';
 import { SwipeToDelete } from '../../components/lists/SwipeToDelete';
@@ -25,13 +26,15 @@ export function SplitHistoryScreen({ navigation }: ScreenProps<'SplitHistory'>):
       <ScreenHeader title={t('split.history.title')} />
       {splits === undefined && <QueryFallback queries={[query]} />}
       {splits?.length === 0 && (
-        <EmptyState
-          icon="people-outline"
-          badgeIcon="receipt"
-          title={t('split.history.emptyTitle')}
-          message={t('split.history.emptyMessage')}
-          action={{ label: t('split.history.emptyAction'), onPress: navigation.goBack }}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="people-outline"
+            badgeIcon="receipt"
+            title={t('split.history.emptyTitle')}
+            message={t('split.history.emptyMessage')}
+            action={{ label: t('split.history.emptyAction'), onPress: navigation.goBack }}
+          />
+        </ScrollContent>
       )}
       {splits && splits.length > 0 && (
         <FlashList

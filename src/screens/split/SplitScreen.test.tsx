@@ -26,6 +26,14 @@ describe('calculation', () => {
     expect(listShareLabels()).toEqual(['Me, Rp47,500', 'Person 2, Rp47,500']);
   });
 
+  test('shows the amount per person with the total', async () => {
+    await renderBill();
+
+    await pressButton('Add person');
+
+    expect(screen.getByLabelText('Per person, Rp33,333')).toBeOnTheScreen();
+  });
+
   test('expands a share to its breakdown', async () => {
     await renderBill();
     await enterText('Service', '5,5');

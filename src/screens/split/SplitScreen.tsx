@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingRecord } from '../../components/layout/MissingRecord';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { useFindSplitQuery } from '../../state/api/splitsApi';
 import type { ScreenProps } from '../../types/navigation';
 import { createId } from '../../utils/createId';
@@ -14,7 +14,7 @@ import { SplitEditor } from './components/SplitEditor';
  * Shows the editor until a split with this screen's id is stored, whether by Save or together with
  * its expense, and the saved split from then on.
  */
-export function SplitScreen({ navigation, route }: ScreenProps<'Split'>): ReactElement {
+export function SplitScreen({ route }: ScreenProps<'Split'>): ReactElement {
   const { t } = useTranslation();
   const [newSplitId] = useState(createId);
   const splitId = route.params?.splitId ?? newSplitId;
@@ -30,12 +30,10 @@ export function SplitScreen({ navigation, route }: ScreenProps<'Split'>): ReactE
     <Screen>
       <ScreenHeader title={t('split.title')} />
       {query.currentData === null ? (
-        <EmptyState
+        <MissingRecord
           icon="people-outline"
-          badgeIcon="trash"
           title={t('split.deleted')}
           message={t('split.missingMessage')}
-          action={{ label: t('common.back'), onPress: navigation.goBack }}
         />
       ) : (
         <QueryFallback queries={[query]} />

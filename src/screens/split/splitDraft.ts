@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import isEqual from 'lodash-es/isEqual';
 import { toAmountInput } from '../../domain/amountInput';
 import { formatDecimalText, type MoneyFormat } from '../../domain/numberFormat';
 import type { SplitBill, SplitItem, SplitMode, SplitPerson } from '../../types/split';
@@ -54,9 +55,7 @@ export function toSplitDraft(bill: SplitBill, format: MoneyFormat): SplitDraft {
 
 /** Compares what was entered, and so ignores the selected mode. */
 export function hasSameInput(first: SplitDraft, second: SplitDraft): boolean {
-  const serializeInput = ({ people, items, texts }: SplitDraft): string =>
-    JSON.stringify([people, items, texts]);
-  return serializeInput(first) === serializeInput(second);
+  return isEqual(first, { ...second, mode: first.mode });
 }
 
 function removeUnknownPeople(item: SplitItem, people: SplitPerson[]): SplitItem {

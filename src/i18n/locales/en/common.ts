@@ -42,12 +42,17 @@ export const common = {
   readErrorMessage: 'Nothing was changed. Try again in a moment.',
   nameRequired: 'Enter a name',
   tooLong: 'Use at most {{maximum}} characters',
+  invalidFields: 'Check the marked fields first',
   amountErrors: {
     required: 'Enter an amount',
     invalid: 'Enter a number, such as 25,000',
     negative: 'The amount can’t be negative',
     zero: 'Enter an amount above 0',
     tooLarge: 'The most you can enter is {{maximum}}',
+  },
+  percentErrors: {
+    invalid: 'Enter a number, such as 5.5',
+    outOfRange: 'Enter 0 to 100',
   },
   transactionTypes: { expense: 'Expense', income: 'Income', transfer: 'Transfer' },
   colors: {

@@ -9,8 +9,8 @@ export const split = {
   personCount_one: '{{count}} person',
   personCount_other: '{{count}} people',
   total: 'Total',
+  perPerson: 'Per person',
   addDelivery: 'Delivery fee or voucher',
-  invalidInput: 'Check the marked fields first',
   lines: {
     subtotal: 'Subtotal',
     voucher: 'Voucher',
@@ -65,6 +65,7 @@ export const split = {
   missingMessage: 'It is no longer in your history.',
   saveExpense: 'Save my share as expense',
   expenseSaved: 'My share is saved as an expense',
+  expenseMismatch: '{{expenseAmount}} is saved, but the share is {{shareAmount}}',
   bill: 'The bill',
   payments: 'Tick who has paid',
   paidBy: 'Paid: {{name}}',

@@ -44,12 +44,17 @@ export const common: typeof en.common = {
   readErrorMessage: 'Tidak ada yang berubah. Coba lagi sebentar.',
   nameRequired: 'Isi namanya dulu',
   tooLong: 'Maksimal {{maximum}} karakter',
+  invalidFields: 'Periksa dulu kolom yang ditandai',
   amountErrors: {
     required: 'Isi jumlahnya dulu',
     invalid: 'Isi dengan angka, misalnya 25.000',
     negative: 'Jumlah tidak boleh minus',
     zero: 'Jumlah harus lebih dari 0',
     tooLarge: 'Jumlah maksimal {{maximum}}',
+  },
+  percentErrors: {
+    invalid: 'Isi dengan angka, misalnya 5,5',
+    outOfRange: 'Isi 0 sampai 100',
   },
   transactionTypes: { expense: 'Pengeluaran', income: 'Pemasukan', transfer: 'Transfer' },
   colors: {

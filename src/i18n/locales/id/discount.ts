@@ -6,7 +6,7 @@ export const discount: typeof en.discount = {
   savings: 'Kamu hemat',
   savingsWithPercent: 'Kamu hemat ({{percent}}%)',
   afterDiscount: 'Setelah diskon',
-  clear: 'Hitung ulang',
+  clear: 'Mulai dari awal',
   cleared: 'Hitungan dikosongkan',
   fields: {
     price: 'Harga',
@@ -16,12 +16,7 @@ export const discount: typeof en.discount = {
     maxDiscount: 'Maks. diskon',
     tax: 'Pajak',
   },
-  percentErrors: {
-    invalid: 'Isi dengan angka, misalnya 5,5',
-    outOfRange: 'Isi 0 sampai 100',
-  },
   expenseErrors: {
-    invalidInput: 'Periksa dulu kolom yang ditandai',
     zero: 'Gratis, jadi tidak ada pengeluaran untuk dicatat',
     tooLarge: 'Pengeluaran paling banyak {{maximum}}',
   },

@@ -11,8 +11,8 @@ export const split: typeof en.split = {
   personCount_one: '{{count}} orang',
   personCount_other: '{{count}} orang',
   total: 'Total',
+  perPerson: 'Per orang',
   addDelivery: 'Ongkir atau voucher',
-  invalidInput: 'Periksa dulu kolom yang ditandai',
   lines: {
     subtotal: 'Subtotal',
     voucher: 'Voucher',
@@ -67,6 +67,7 @@ export const split: typeof en.split = {
   missingMessage: 'Patungan ini sudah tidak ada di riwayatmu.',
   saveExpense: 'Catat bagianku sebagai pengeluaran',
   expenseSaved: 'Bagianku sudah dicatat sebagai pengeluaran',
+  expenseMismatch: 'Tercatat {{expenseAmount}}, padahal bagianku {{shareAmount}}',
   bill: 'Rincian tagihan',
   payments: 'Centang yang sudah bayar',
   paidBy: 'Sudah bayar: {{name}}',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { OptionSheet } from '../../../components/modals/OptionSheet';
 import { Chip } from '../../../components/ui/Chip';
@@ -30,8 +30,10 @@ export function QuantityField({
 }: QuantityFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatUnitLabel, formatValue, formatQuantity } = useUnitFormatter();
+  const { fontScale } = useWindowDimensions();
   const unitSheet = useDisclosure();
   const valueText = formatValue(decimalText);
+  const minValueWidth = valueText.length * MIN_CHARACTER_WIDTH * fontScale;
   const unitTitle = t(`converter.${side}.unit`);
   const unitOptions = listUnitIds(getUnit(unitId).category).map(value => ({
     value,
@@ -40,7 +42,7 @@ export function QuantityField({
 
   return (
     <WrapRow style={styles.field}>
-      <View style={[styles.value, { flexBasis: valueText.length * MIN_CHARACTER_WIDTH }]}>
+      <View style={[styles.value, { flexBasis: minValueWidth }]}>
         <FittedAmount
           variant="hero"
           color={color}

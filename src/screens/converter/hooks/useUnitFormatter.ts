@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { MISSING_AMOUNT_TEXT } from '../../../components/lists/AmountLine';
 import { MINUS_SIGN } from '../../../domain/numberFormat';
 import { getUnit, type UnitId } from '../../../domain/units';
 import { useFormatter } from '../../../i18n/FormatterContext';
-
-const NO_RESULT = '—';
 
 interface UnitFormatter {
   /** "Gram" or "Ons (100 g)" */
@@ -28,13 +27,17 @@ export function useUnitFormatter(): UnitFormatter {
   }
 
   const formatValue = (decimalText: string | null): string =>
-    decimalText === null ? NO_RESULT : formatDecimal(decimalText).replace('-', MINUS_SIGN);
+    decimalText === null
+      ? MISSING_AMOUNT_TEXT
+      : formatDecimal(decimalText).replace('-', MINUS_SIGN);
 
   return {
     formatUnitName: unitId => formatName(unitId),
     formatUnitLabel: unitId => formatName(unitId, getSymbol(unitId)),
     formatValue,
     formatQuantity: (decimalText, unitId) =>
-      decimalText === null ? NO_RESULT : `${formatValue(decimalText)} ${getSymbol(unitId)}`,
+      decimalText === null
+        ? MISSING_AMOUNT_TEXT
+        : `${formatValue(decimalText)} ${getSymbol(unitId)}`,
   };
 }

@@ -48,6 +48,7 @@ export function BillFields({
   const peopleSheet = useDisclosure();
   const [focusedOrdinal, setFocusedOrdinal] = useState<number>();
   const hasItemList = mode === 'item' || items.length > 0;
+  const firstUnnamedFriend = people.slice(1).find(person => person.name === '');
 
   function getFieldProps(name: SplitFieldName): FieldProps {
     return {
@@ -86,7 +87,7 @@ export function BillFields({
             <TextButton
               icon="create-outline"
               label={t('split.people.names')}
-              onPress={openPeopleSheet}
+              onPress={() => openPeopleSheet(firstUnnamedFriend?.ordinal)}
               style={styles.namesButton}
             />
           </WrapRow>

@@ -53,14 +53,14 @@ describe('from a saved split', () => {
     expect(await getBalances(adapters)).toEqual({ Cash: -30_000 });
   });
 
-  test('stays recorded after the split is edited', async () => {
+  test('points out a recorded expense that an edit of the split has outdated', async () => {
     await saveShareAsExpense();
 
     await pressButton('Edit');
     await enterText('Tip', '3000');
     await pressButton('Save changes');
 
-    expect(screen.getByText('My share is saved as an expense')).toBeOnTheScreen();
+    expect(screen.getByText('Rp30,000 is saved, but the share is Rp31,000')).toBeOnTheScreen();
   });
 
   test('is offered again once the expense is deleted', async () => {

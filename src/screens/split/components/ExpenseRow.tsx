@@ -18,8 +18,17 @@ export function ExpenseRow({ split, expense, onCreate }: ExpenseRowProps): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatter();
+  const shareAmount = split.shares[0]?.amount ?? 0;
 
-  if (!expense && split.shares[0]?.amount === 0) {
+  /** Editing the split leaves its expense unchanged, so the two can differ. */
+  function formatExpense({ amount }: Transaction): string {
+    const expenseAmount = formatMoney(amount);
+    return amount === shareAmount
+      ? expenseAmount
+      : t('split.expenseMismatch', { expenseAmount, shareAmount: formatMoney(shareAmount) });
+  }
+
+  if (!expense && shareAmount === 0) {
     return null;
   }
   return (
@@ -28,7 +37,7 @@ export function ExpenseRow({ split, expense, onCreate }: ExpenseRowProps): React
         <ListRow
           icon="checkmark-done"
           title={t('split.expenseSaved')}
-          subtitle={formatMoney(expense.amount)}
+          subtitle={formatExpense(expense)}
           hasChevron
           onPress={() => navigation.navigate('TransactionEditor', { transactionId: expense.id })}
         />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FormAmountField } from '../../../components/forms/FormAmountField';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { WrapRow } from '../../../components/layout/WrapRow';
@@ -22,6 +22,9 @@ import { PersonPicker } from './PersonPicker';
 
 /** A longer price would be cut off beside the name, so it takes its own line. */
 const MAX_INLINE_PRICE_LENGTH = '999,999'.length;
+// In dp at the default font scale.
+const MIN_NAME_WIDTH = 148;
+const MIN_PRICE_WIDTH = 128;
 
 interface ItemValues extends Omit<SplitItem, 'amount'> {
   index: number;
@@ -59,6 +62,7 @@ export function ItemForm({
 }: ItemFormProps): ReactElement {
   const { t } = useTranslation();
   const { moneyFormat, formatMoney } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const [defaultValues] = useState(() => toItemValues(items, initialIndex, moneyFormat));
   const form = useForm({ defaultValues });
   const { isDirty } = form.formState;
@@ -66,6 +70,8 @@ export function ItemForm({
   const { field: personIdsField } = useController({ control: form.control, name: 'personIds' });
   const storedItem = items[index];
   const hasNextItem = index + 1 < MAX_SPLIT_ITEM_COUNT;
+  const isPriceInline = priceText.length <= MAX_INLINE_PRICE_LENGTH;
+  const priceWidth = isPriceInline ? MIN_PRICE_WIDTH * fontScale : '100%';
 
   function saveItem({ id, name, amountText, personIds }: ItemValues): void {
     const amount = readValidAmount(amountText, moneyFormat.decimals);
@@ -127,7 +133,7 @@ export function ItemForm({
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('amountText')}
-          style={styles.name}
+          style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
         />
         <FormAmountField
           control={form.control}
@@ -136,7 +142,7 @@ export function ItemForm({
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => (hasNextItem ? handleNext() : handleDone())}
-          style={[styles.price, priceText.length > MAX_INLINE_PRICE_LENGTH && styles.fullWidth]}
+          style={[styles.price, { flexBasis: priceWidth }]}
         />
       </WrapRow>
       {people.length > 0 && (
@@ -155,7 +161,6 @@ export function ItemForm({
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
-  name: { flexGrow: 2, flexBasis: 148 },
-  price: { flexGrow: 1, flexBasis: 128 },
-  fullWidth: { flexBasis: '100%' },
+  name: { flexGrow: 2, flexShrink: 1 },
+  price: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ import { sumAmounts } from '../../../domain/split';
 import { sumOutstandingAmounts } from '../../../domain/splitPayments';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useFormatter } from '../../../i18n/FormatterContext';
-import { spacing } from '../../../theme';
+import { COMPACT_FONT_SCALE, spacing } from '../../../theme';
 import type { SplitRecord } from '../../../types/split';
 
 /** The date, total and amount outstanding of a saved split, inside the header. */
@@ -20,7 +20,13 @@ export function SplitSummary({ split }: { split: SplitRecord }): ReactElement {
   const outstandingAmount = sumOutstandingAmounts(split.shares);
   return (
     <View style={styles.summary}>
-      <Text variant="label" weight="medium" color="onHeaderMuted" align="center">
+      <Text
+        variant="label"
+        weight="medium"
+        color="onHeaderMuted"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {formatWeekdayDate(toLocalTimestamp(split.createdAt))} ·{' '}
         {t('split.personCount', { count: split.people.length })}
       </Text>
