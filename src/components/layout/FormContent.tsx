@@ -1,6 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { useContentPadding } from './useContentPadding';
@@ -9,10 +13,11 @@ interface FormContentProps {
   children: ReactNode;
   /** The main action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** The scrolling body of a form. It keeps the focused field above the keyboard and the footer. */
-export function FormContent({ children, footer }: FormContentProps): ReactElement {
+export function FormContent({ children, footer, scrollRef }: FormContentProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const padding = useContentPadding();
@@ -22,6 +27,7 @@ export function FormContent({ children, footer }: FormContentProps): ReactElemen
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={(hasFooter ? footerHeight - insets.bottom : 0) + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, padding, hasFooter && styles.contentAboveFooter]}

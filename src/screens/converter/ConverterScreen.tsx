@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { FieldError } from '../../components/forms/FieldError';
 import { FormContent } from '../../components/layout/FormContent';
 import { Screen } from '../../components/layout/Screen';
@@ -40,6 +41,7 @@ export function ConverterScreen(): ReactElement {
   const { formatUnitName, formatQuantity } = useUnitFormatter();
   const { category, unitPairs } = useAppSelector(state => state.converter);
   const [inputs, setInputs] = useState<Partial<Record<UnitCategory, string>>>({});
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   const { from, to } = unitPairs[category];
   const value = inputs[category] ?? PLACEHOLDER_VALUE;
@@ -49,6 +51,11 @@ export function ConverterScreen(): ReactElement {
     value: option,
     label: t(`converter.categories.${option}`),
   }));
+
+  // The value and its result scroll away with the list, so a change to either brings them back.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [value, to]);
 
   function setTargetUnit(unitId: UnitId): void {
     dispatch(setUnit({ side: 'to', unitId }));
@@ -78,8 +85,7 @@ export function ConverterScreen(): ReactElement {
         />
       </ScreenHeader>
       <FormContent
-        // Another category starts scrolled to the top.
-        key={category}
+        scrollRef={scrollRef}
         footer={
           <ConverterKeypad
             hasSignKey={category === 'temperature'}
