@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AmountField } from '../../components/forms/AmountField';
 import { FieldError } from '../../components/forms/FieldError';
 import { FieldRow } from '../../components/forms/FieldRow';
@@ -30,6 +30,9 @@ import {
 const DISCOUNT_PERCENTS = [5, 10, 20, 25, 30, 50];
 const EXTRA_DISCOUNT_PERCENTS = [5, 10, 20, 25, 30];
 const TAX_PERCENTS = [0, 10, 11, 12];
+// In dp at the default font scale.
+const MIN_TAX_FIELD_WIDTH = 82;
+const MIN_TAX_CHIPS_WIDTH = 172;
 
 interface FieldProps {
   label: string;
@@ -42,6 +45,7 @@ export function DiscountScreen({ navigation }: ScreenProps<'Discount'>): ReactEl
   const { t } = useTranslation();
   const { moneyFormat, formatMoney, formatAmountError } = useFormatter();
   const isShortWindow = useIsShortWindow();
+  const { fontScale } = useWindowDimensions();
   const [draft, setDraft] = useState(EMPTY_DISCOUNT_DRAFT);
   const [lastFocusedField, setLastFocusedField] = useState<keyof DiscountDraft>('price');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -133,8 +137,11 @@ export function DiscountScreen({ navigation }: ScreenProps<'Discount'>): ReactEl
         </Card>
         <Card style={styles.card}>
           <WrapRow style={styles.taxRow}>
-            <PercentField {...getFieldProps('tax')} style={styles.taxField} />
-            <View style={styles.taxChips}>
+            <PercentField
+              {...getFieldProps('tax')}
+              style={[styles.taxField, { flexBasis: MIN_TAX_FIELD_WIDTH * fontScale }]}
+            />
+            <View style={[styles.taxChips, { flexBasis: MIN_TAX_CHIPS_WIDTH * fontScale }]}>
               <PercentChips {...getFieldProps('tax')} percents={TAX_PERCENTS} />
             </View>
           </WrapRow>
@@ -148,6 +155,6 @@ export function DiscountScreen({ navigation }: ScreenProps<'Discount'>): ReactEl
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   taxRow: { alignItems: 'flex-start', rowGap: 0 },
-  taxField: { flexGrow: 1, flexBasis: 82 },
-  taxChips: { flexGrow: 2, flexBasis: 172, marginTop: 6 },
+  taxField: { flexGrow: 1 },
+  taxChips: { flexGrow: 2, flexShrink: 1, marginTop: 6 },
 });

@@ -1,27 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { PALETTE } from '../../domain/palette';
-import { COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { RecentActivity } from './components/RecentActivity';
 import { ToolTile } from './components/ToolTile';
 
 export function ToolsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const pairStyle = fontScale > COMPACT_FONT_SCALE ? styles.column : styles.row;
   return (
     <Screen>
       <TabHeader title={t('app.tabs.Tools')} />
       <ScrollContent>
-        <View style={pairStyle}>
+        <View style={styles.tiles}>
           <ToolTile route="Discount" icon="pricetag" tint={PALETTE.orange} />
           <ToolTile route="Split" icon="people" tint={PALETTE.indigo} />
-        </View>
-        <View style={pairStyle}>
           <ToolTile route="Converter" icon="swap-vertical" tint={PALETTE.cyan} />
           <ToolTile route="Scanner" icon="qr-code" tint={PALETTE.green} />
         </View>
@@ -32,6 +28,5 @@ export function ToolsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  column: { gap: spacing.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

@@ -38,7 +38,7 @@ export const split: typeof en.split = {
     title: 'Item di tagihan',
     hint: 'Salin tiap baris dari struk, lalu pilih siapa yang pesan.',
     add: 'Tambah item',
-    next: 'Berikutnya',
+    next: 'Lanjut',
     name: 'Nama item',
     price: 'Harga',
     people: 'Siapa yang pesan?',

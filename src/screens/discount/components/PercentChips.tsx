@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '../../../components/ui/Chip';
 import { parsePercentInput } from '../../../domain/percent';
-import { sizes, spacing } from '../../../theme';
+import { COMPACT_FONT_SCALE, sizes, spacing } from '../../../theme';
 
 interface PercentChipsProps {
   /** Label of the field that the chips fill. */
@@ -21,6 +21,7 @@ export function PercentChips({
   percents,
   prefix = '',
 }: PercentChipsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const selectedPercent = parsePercentInput(value).percent;
   return (
     <ScrollView
@@ -37,7 +38,7 @@ export function PercentChips({
           accessibilityLabel={`${label} ${percent}%`}
           isSelected={percent === selectedPercent}
           onPress={() => onChangeText(percent === selectedPercent ? '' : String(percent))}
-          style={styles.chip}
+          style={[styles.chip, fontScale <= COMPACT_FONT_SCALE && styles.narrowChip]}
         />
       ))}
     </ScrollView>
@@ -47,5 +48,6 @@ export function PercentChips({
 const styles = StyleSheet.create({
   // The vertical padding holds the chips' hit slop, which a ScrollView would clip.
   chips: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
-  chip: { flexGrow: 1, minWidth: sizes.touchTarget - spacing.xs, paddingHorizontal: 2 },
+  chip: { flexGrow: 1, minWidth: sizes.touchTarget - spacing.xs },
+  narrowChip: { paddingHorizontal: 2 },
 });

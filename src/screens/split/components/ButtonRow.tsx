@@ -1,7 +1,11 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { WrapRow } from '../../../components/layout/WrapRow';
 import { Button } from '../../../components/ui/Button';
 import { spacing } from '../../../theme';
+
+/** In dp at the default font scale. With less room, the buttons stack. */
+const MIN_BUTTON_WIDTH = 72;
 
 interface ButtonRowProps {
   leading?: ReactNode;
@@ -11,16 +15,17 @@ interface ButtonRowProps {
 
 /** Two buttons of equal width, with the main action under the right thumb. */
 export function ButtonRow({ leading, secondary, primary }: ButtonRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const buttonStyle = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
   return (
-    <View style={styles.row}>
+    <WrapRow>
       {leading}
-      <Button {...secondary} variant="tonal" style={styles.button} />
-      <Button {...primary} style={styles.button} />
-    </View>
+      <Button {...secondary} variant="tonal" style={buttonStyle} />
+      <Button {...primary} style={buttonStyle} />
+    </WrapRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  button: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
 });

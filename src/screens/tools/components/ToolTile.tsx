@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { applyOpacity, createThemedStyles, radii, shadows, spacing } from '../../../theme';
+import {
+  applyOpacity,
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  radii,
+  shadows,
+  spacing,
+} from '../../../theme';
 import type { IconName } from '../../../types/icon';
 
 const WATERMARK_OPACITY = 0.09;
@@ -20,13 +27,14 @@ export function ToolTile({ route, icon, tint }: ToolTileProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const title = t(`tools.tiles.${route}.title`);
   const description = t(`tools.tiles.${route}.description`);
   return (
     <Touchable
       label={`${title}, ${description}`}
       onPress={() => navigation.navigate(route)}
-      style={styles.tile}
+      style={[styles.tile, fontScale > COMPACT_FONT_SCALE && styles.fullWidth]}
     >
       <View style={styles.watermark}>
         <Icon name={icon} size={100} tint={applyOpacity(tint, WATERMARK_OPACITY)} />
@@ -44,7 +52,8 @@ export function ToolTile({ route, icon, tint }: ToolTileProps): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '40%',
     gap: 2,
     overflow: 'hidden',
     padding: spacing.lg,
@@ -52,6 +61,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  fullWidth: { flexBasis: '100%' },
   watermark: { position: 'absolute', top: -spacing.md, right: -spacing.lg },
   icon: {
     alignItems: 'center',
