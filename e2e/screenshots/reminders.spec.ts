@@ -103,3 +103,34 @@ test('notification status', async ({ app, captureScreen }) => {
   });
   await captureScreen('reminders-status-restricted');
 });
+
+test('missing reminder and read errors', async ({ app, captureScreen }) => {
+  await openReminders(app, { hasSampleData: true });
+  await expect(app.getByRole('switch', /STNK/)).toBeVisible();
+  await app.page.evaluate(() =>
+    window.previewControls.adapters.database.execute(
+      "DELETE FROM reminders WHERE title LIKE '%STNK'",
+    ),
+  );
+  await app.pressButton(/STNK/);
+  await captureScreen('reminder-missing');
+
+  await app.restart();
+  await app.selectTab(app.t('app.tabs.Reminders'));
+  await expect(app.getByRole('switch', /^(Dentist|Janji)/)).toBeVisible();
+  await app.page.evaluate(() => {
+    const { database, logger } = window.previewControls.adapters;
+    const { execute } = database;
+    logger.logError = () => {};
+    database.execute = (sql, parameters) =>
+      sql.includes('FROM reminders')
+        ? Promise.reject(new Error('SQLITE_IOERR'))
+        : execute(sql, parameters);
+  });
+  await app.pressButton(/^(Dentist|Janji)/);
+  await captureScreen('reminder-read-error');
+  await app.pressButton(app.t('common.close'));
+  await app.selectTab(app.t('app.tabs.Wallet'));
+  await app.getByText(app.t('bills.readError')).scrollIntoViewIfNeeded();
+  await captureScreen('reminders-due-bills-error');
+});
