@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -28,6 +28,8 @@ export function SwipeToDelete({
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const { rowProps, collapseRow } = useRowCollapse(recordId);
+  const [draggedRecordId, setDraggedRecordId] = useState<string | null>(null);
+  const isDragged = draggedRecordId === recordId;
 
   useEffect(() => swipeableRef.current?.reset(), [recordId]);
 
@@ -42,12 +44,14 @@ export function SwipeToDelete({
       <Swipeable
         ref={swipeableRef}
         rightThreshold={DELETE_THRESHOLD}
+        onSwipeableOpenStartDrag={() => setDraggedRecordId(recordId)}
         onSwipeableWillOpen={handleSwipeEnd}
+        onSwipeableClose={() => setDraggedRecordId(null)}
         containerStyle={style}
         childrenContainerStyle={styles.row}
         renderRightActions={() => (
-          <View style={styles.action}>
-            <Icon name="trash" size={22} color="onDanger" />
+          <View style={[styles.action, isDragged && styles.visibleAction]}>
+            {isDragged && <Icon name="trash" size={22} color="onDanger" />}
           </View>
         )}
       >
@@ -67,6 +71,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: spacing.xxl,
-    backgroundColor: colors.danger,
   },
+  // Behind a row at rest, the colour would show in the antialiased edge of each rounded corner.
+  visibleAction: { backgroundColor: colors.danger },
 }));
