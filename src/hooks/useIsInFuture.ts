@@ -1,41 +1,23 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect, useReducer } from 'react';
 import { useAdapters } from '../adapters/AdaptersContext';
 import { DAY_MS } from '../domain/localTime';
+import { startForegroundTimer } from './startForegroundTimer';
 
-/** Returns whether `instant` is in the future, and renders again when it passes. No timer runs in the background. */
+/** Returns whether `instant` is in the future, and renders again when it passes. */
 export function useIsInFuture(instant: number): boolean {
   const { clock, lifecycle } = useAdapters();
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const isInFuture = instant > clock.getCurrentTime();
 
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      if (instant <= clock.getCurrentTime()) {
-        return () => {};
-      }
-      let timer: ReturnType<typeof setTimeout> | undefined;
+  useEffect(() => {
+    function getDelayMs(): number | null {
+      const remainingMs = instant - clock.getCurrentTime();
+      // A delay beyond 32 bits, which is 25 days, overflows.
+      return remainingMs > 0 ? Math.min(remainingMs, DAY_MS) : null;
+    }
 
-      function checkTime(): void {
-        const remainingMs = instant - clock.getCurrentTime();
-        if (remainingMs > 0) {
-          // A delay beyond 32 bits, which is 25 days, overflows.
-          timer = setTimeout(checkTime, Math.min(remainingMs, DAY_MS));
-        }
-        onChange();
-      }
+    return isInFuture ? startForegroundTimer(lifecycle, getDelayMs, requestRender) : undefined;
+  }, [clock, lifecycle, instant, isInFuture]);
 
-      checkTime();
-      const unsubscribe = lifecycle.subscribe(state => {
-        clearTimeout(timer);
-        if (state === 'active') {
-          checkTime();
-        }
-      });
-      return () => {
-        clearTimeout(timer);
-        unsubscribe();
-      };
-    },
-    [clock, lifecycle, instant],
-  );
-
-  return useSyncExternalStore(subscribe, () => instant > clock.getCurrentTime());
+  return isInFuture;
 }
