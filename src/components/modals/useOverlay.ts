@@ -1,8 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { ANIMATION_DURATION_MS } from '../../theme';
+import { useAnimationDuration } from '../../hooks/useAnimationDuration';
 import { useCoverBackground } from './ModalBackground';
 
 export interface OverlayProps {
@@ -39,7 +38,7 @@ function useIsOwnerFocused(): boolean {
 
 /** Behaviour that sheets and dialogs share. */
 export function useOverlay(isOpen: boolean): Overlay {
-  const isMotionReduced = useReducedMotion();
+  const duration = useAnimationDuration();
   // A notification or a deep link can push a screen under the overlay, which then waits with its input.
   const isOwnerFocused = useIsOwnerFocused();
   const isActive = isOpen && isOwnerFocused;
@@ -52,9 +51,7 @@ export function useOverlay(isOpen: boolean): Overlay {
       pointerEvents: isActive ? 'auto' : 'none',
       style: isOpen && !isOwnerFocused ? styles.hidden : styles.visible,
     },
-    motionProps: {
-      transition: { type: 'timing', duration: isMotionReduced ? 1 : ANIMATION_DURATION_MS },
-    },
+    motionProps: { transition: { type: 'timing', duration } },
   };
 }
 
