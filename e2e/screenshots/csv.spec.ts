@@ -1,3 +1,4 @@
+import { openSettingsRow } from '../support/backup';
 import { chooseCsvFile } from '../support/chooseCsvFile';
 import { test } from '../support/fixtures';
 
@@ -8,19 +9,14 @@ const SPREADSHEET_LINES = [
   '2;26/11/2026;Belanja bulanan;Kebutuhan rumah tangga bulanan;BCA;;1.240.500',
   '3;;Parkir;Motor;Cash;;5.000',
   '4;03/12/2026;Pasir kucing;Kucing;GoPay;;86.000',
-  '5;08/12/2026;Servis motor;Motor;Cash;;150rb',
+  '5;08/12/2026;Servis motor;Motor;Cash;;gratis',
   '6;12/12/2026;Langganan musik;Langganan;BCA;;$4.99',
-  ';Total;;;;8.500.000;1.481.500',
+  ';Total;;;;8.500.000;1.331.500',
 ];
-
-async function openSetting(app, titleKey) {
-  await app.pressButton(app.t('settings.title'));
-  await app.pressButton(new RegExp(`^${app.t(titleKey)}`));
-}
 
 test('export without transactions', async ({ app, captureScreen }) => {
   await app.launch();
-  await openSetting(app, 'csv.export.title');
+  await openSettingsRow(app, 'csv.export.title');
   await captureScreen('csv-export-empty');
 });
 
@@ -42,7 +38,7 @@ test('export', async ({ app, captureScreen }) => {
 
 test('import', async ({ app, captureScreen }) => {
   await app.launch();
-  await openSetting(app, 'csv.import.title');
+  await openSettingsRow(app, 'csv.import.title');
   await captureScreen('csv-import');
 
   await chooseCsvFile(app, app.t('csv.import.chooseFile'), ['{"tables":{}}']);
@@ -59,6 +55,9 @@ test('import', async ({ app, captureScreen }) => {
   await captureScreen('csv-import-type-question');
   await app.selectOption(app.t('common.transactionTypes.expense'));
   await captureScreen('csv-import-longest');
+
+  await chooseAnotherFile(['Tanggal,Barang,Jumlah,Harga', '2026-12-01,Telur,2,30000']);
+  await captureScreen('csv-import-column-question');
 
   await chooseAnotherFile(['Date,Debit,Currency', '2026-12-01,5,USD']);
   await captureScreen('csv-import-nothing-new');

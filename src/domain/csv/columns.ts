@@ -11,7 +11,11 @@ const SAMPLE_RECORD_COUNT = 200;
 
 const NOTE_NAMES = `note, title, judul, keterangan, description, deskripsi, uraian, uraian transaksi,
   catatan, notes, memo, ket, rincian, details, remark, remarks, comment, payee, item, transaksi,
-  nama barang, nama, name`;
+  keperluan, kegiatan, nama barang, barang, nama, name`;
+
+/** These can also name a quantity, a unit price or a running total. */
+export const AMBIGUOUS_AMOUNT_NAMES =
+  'total, total harga, subtotal, jumlah, nilai, biaya, cost, harga, harga satuan, price';
 
 /** The English and Indonesian column names of each field, the best match first. */
 const COLUMN_NAMES: Record<CsvField, string> = {
@@ -20,11 +24,11 @@ const COLUMN_NAMES: Record<CsvField, string> = {
   time: 'time, jam, waktu, pukul',
   type: `type, tipe, jenis, transaction type, tipe transaksi, jenis transaksi, income expense,
     pemasukan pengeluaran, masuk keluar, debit credit, debit kredit, db cr, d k`,
-  amount: 'amount, nominal, transaction amount, total, total harga, jumlah, nilai, mutasi, harga',
+  amount: `amount, nominal, transaction amount, jumlah uang, mutasi, ${AMBIGUOUS_AMOUNT_NAMES}`,
   income: `income, credit, credit amount, money in, deposit, inflow, pemasukan, pendapatan,
-    penerimaan, masuk, uang masuk, kredit`,
+    penerimaan, masuk, uang masuk, kas masuk, jumlah pemasukan, kredit`,
   expense: `expense, expenses, debit, debit amount, money out, withdrawal, outflow, pengeluaran,
-    keluar, uang keluar, debet`,
+    keluar, uang keluar, kas keluar, jumlah pengeluaran, debet`,
   transferAmount: 'transfer amount, jumlah transfer, nominal transfer',
   currency: 'currency, currency code, mata uang',
   wallet: `wallet, account, dompet, akun, rekening, from wallet, from account, dari dompet,
@@ -46,9 +50,22 @@ export function getCell({ cells }: CsvRecord, columnIndex: number | undefined): 
   return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
 }
 
-/** Maps fields to columns by name, ignoring a unit as in "Jumlah (Rp)". A column gets at most one field. */
+/** Drops a unit, as in "Jumlah (Rp)". */
+function toColumnKeyword(columnName: string): string {
+  return toKeyword(columnName.replace(/[([].*| rp\.?$/i, ''));
+}
+
+/** Lists the columns that have one of the comma-separated `names`. */
+export function listColumnIndexes({ columnNames }: CsvTable, names: string): number[] {
+  const keywords = splitKeywords(names);
+  return columnNames.flatMap((name, index) =>
+    keywords.includes(toColumnKeyword(name)) ? [index] : [],
+  );
+}
+
+/** Maps fields to columns by name. A column gets at most one field. */
 export function matchColumnNames(columnNames: string[]): ColumnMapping {
-  const unmatchedKeywords = columnNames.map(name => toKeyword(name.replace(/[([].*| rp\.?$/i, '')));
+  const unmatchedKeywords = columnNames.map(toColumnKeyword);
   const mapping: ColumnMapping = {};
   for (const field of CSV_FIELDS) {
     const columnIndex = splitKeywords(COLUMN_NAMES[field])

@@ -42,3 +42,9 @@ test('leaves the type undecided when every amount is positive', async () => {
 
   expect(positiveType).toEqual({ value: null, exampleText: 'Rp 25.000,-' });
 });
+
+test('needs no type when every amount is marked as a debit or a credit', async () => {
+  const { positiveType } = await detectFromRows('2027-01-25,8000 CR', '2027-01-26,25 DB');
+
+  expect(positiveType).toBeNull();
+});

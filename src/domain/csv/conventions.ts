@@ -6,7 +6,7 @@ import type {
   FileConventions,
   ImportOptions,
 } from '../../types/csv';
-import { parseAmountCell } from './amounts';
+import { findMarkedType, parseAmountCell } from './amounts';
 import { getCell } from './columns';
 
 const MONTH_COUNT = 12;
@@ -50,7 +50,7 @@ function detectPositiveType(
     return null;
   }
   const amountTexts = records.map(record => getCell(record, mapping.amount));
-  const exampleText = amountTexts.find(parseAmountCell);
+  const exampleText = amountTexts.find(text => !findMarkedType(text) && parseAmountCell(text));
   const hasNegativeAmount = amountTexts.some(
     text => NEGATIVE_MARK.test(text) && (parseAmountCell(text) ?? 0) < 0,
   );

@@ -21,15 +21,15 @@ const MONTH_NUMBERS = new Map(
 
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun|sen|sel|rab|kam|jum|sab|min)[a-z']*[,/\s]+/;
 const TIME_SUFFIX =
-  /(?:t|,?\s)(\d{1,2}[:.]\d{2}[\d:.]*(?:\s?[ap]m)?)\s?([a-z]*[+-][\d:]+|[a-z]+)?$/;
+  /(?:t|,?\s(?:(?:at|pukul|jam)\s)?)(\d{1,2}[:.]\d{2}[\d:.]*(?:\s?[ap]m)?)\s?([a-z]*[+-][\d:]+|[a-z]+)?$/;
 const UTC_ZONE = /^(?:z|utc|gmt|\+00:?00)$/;
 const TIME = /^(\d{1,2})[:.]([0-5]\d)(?:[:.]([0-5]\d)(?:\.\d+)?)?\s?(?:([ap])m|wib|wita?)?$/i;
 
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const COMPACT_DATE = /^(20\d{2})(\d{2})(\d{2})$/;
 const YEAR_LAST_DATE = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})$/;
-const DAY_THEN_MONTH_NAME = /^(\d{1,2})[-/.\s]*([a-z]+)[-/.,\s]*(\d{4}|\d{2})$/;
-const MONTH_NAME_THEN_DAY = /^([a-z]+)[-.\s]+(\d{1,2})[-,\s]+(\d{4})$/;
+const DAY_THEN_MONTH_NAME = /^(\d{1,2})(?:st|nd|rd|th)?[-/.\s]*([a-z]+)[-/.,'’\s]*(\d{4}|\d{2})$/;
+const MONTH_NAME_THEN_DAY = /^([a-z]+)[-.\s]+(\d{1,2})(?:st|nd|rd|th)?[-,\s]+(\d{4})$/;
 
 /** Days since 30 December 1899, as a spreadsheet saves an unformatted date. Covers 1982 to 2064. */
 const SERIAL_DATE = /^[3-5]\d{4}(?:[.,]\d+)?$/;
@@ -42,6 +42,10 @@ interface DateTimeParts {
   dateText: string;
   timeText: string;
   isUtc: boolean;
+}
+
+export function isMonthName(lowerCaseWord: string): boolean {
+  return MONTH_NUMBERS.has(lowerCaseWord);
 }
 
 function splitDateTime(text: string): DateTimeParts {

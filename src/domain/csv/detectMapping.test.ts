@@ -33,3 +33,46 @@ test('reads debit as money out when it lowers the balance', async () => {
 
   expect(mapping).toEqual({ date: 0, expense: 1, income: 2 });
 });
+
+test.each(['Status', 'Kategori', ''])('finds the types in a column named %p', async name => {
+  const mapping = await detectFromLines(
+    `Tanggal,${name},Jumlah`,
+    '2027-01-25,CR,9',
+    '2027-01-26,DB,5',
+  );
+
+  expect(mapping).toEqual({ date: 0, type: 1, amount: 2 });
+});
+
+test('does not take a payment method for the type', async () => {
+  const mapping = await detectFromLines(
+    'Tanggal,Cara bayar,Jumlah',
+    '2027-01-25,Kredit,9',
+    '2027-01-26,Debit,5',
+  );
+
+  expect(mapping).toEqual({ date: 0, amount: 2 });
+});
+
+test('reads a money out column of text as the note', async () => {
+  const mapping = await detectFromLines('Tanggal,Pengeluaran,Jumlah', '2027-01-25,Kopi,5');
+
+  expect(mapping).toEqual({ date: 0, note: 1, amount: 2 });
+});
+
+test.each(['Tanggal,Jumlah,Harga,Total', 'Tanggal,Qty,Harga,Jumlah'])(
+  'takes the line total of %s for the amount',
+  async header => {
+    const mapping = await detectFromLines(header, '2027-01-25,1,50,50', '2027-01-26,2,30,60');
+
+    expect(mapping.amount).toBe(3);
+  },
+);
+
+test.each([
+  ['a running total', ['Tanggal,Jumlah,Total', '2027-01-25,50,50', '2027-01-26,30,80']],
+  ['a price', ['Tanggal,Jumlah,Harga', '2027-01-25,2,30000']],
+  ['money in and out', ['Tanggal,Masuk,Keluar,Jumlah', '2027-01-25,50,,50']],
+])('leaves the amount unmapped when "Jumlah" is beside %s', async (_description, lines) => {
+  expect((await detectFromLines(...lines)).amount).toBeUndefined();
+});

@@ -1,23 +1,99 @@
 import type { ColumnMapping, CsvRecord, CsvTable } from '../../types/csv';
+import { MINOR_UNITS_PER_UNIT } from '../money';
 import { parseAmountCell } from './amounts';
-import { getCell, getSampleRecords, listSampleCells, matchColumnNames } from './columns';
+import {
+  AMBIGUOUS_AMOUNT_NAMES,
+  getCell,
+  getSampleRecords,
+  listColumnIndexes,
+  listSampleCells,
+  matchColumnNames,
+  remapColumn,
+} from './columns';
 import { findTypeLabel } from './keywords';
 
-/** A column named "Type" or "Jenis" often holds categories instead of income and expense. */
-function hasTypeLabels(table: CsvTable, columnIndex: number | undefined): boolean {
-  const cells = listSampleCells(table, columnIndex);
-  return cells.length > 0 && cells.filter(findTypeLabel).length >= cells.length / 2;
+const QUANTITY_NAMES = 'qty, quantity, jumlah, jml, banyak, banyaknya, kuantitas';
+
+/** In these columns "Debit" and "Kredit" are cards. */
+const PAYMENT_METHOD_NAME = /bayar|metode|kartu|payment|method|card/i;
+
+function readNumber(record: CsvRecord, columnIndex: number | undefined): number {
+  return parseAmountCell(getCell(record, columnIndex)) ?? NaN;
+}
+
+function isMajority<Item>(items: Item[], predicate: (item: Item) => unknown): boolean {
+  return items.length > 0 && items.filter(predicate).length >= items.length / 2;
+}
+
+/** Beside an amount column, "Pengeluaran" may say what was bought. */
+function correctExpenseColumn(table: CsvTable, mapping: ColumnMapping): ColumnMapping {
+  const isText = isMajority(
+    listSampleCells(table, mapping.expense),
+    cell => parseAmountCell(cell) === null,
+  );
+  if (mapping.expense === undefined || mapping.amount === undefined || !isText) {
+    return mapping;
+  }
+  return remapColumn(mapping, mapping.expense, mapping.note === undefined ? 'note' : 'extraNote');
+}
+
+/** Whether a column holds a quantity times the price in another of `amountIndexes`. */
+function isLineTotal(table: CsvTable, columnIndex: number, amountIndexes: number[]): boolean {
+  const quantityIndex = listColumnIndexes(table, QUANTITY_NAMES).find(
+    index => index !== columnIndex,
+  );
+  const priceIndex = amountIndexes.find(index => index !== columnIndex && index !== quantityIndex);
+  const lines = getSampleRecords(table)
+    .map(record => ({
+      product:
+        (readNumber(record, quantityIndex) * readNumber(record, priceIndex)) / MINOR_UNITS_PER_UNIT,
+      total: readNumber(record, columnIndex),
+    }))
+    .filter(({ product }) => product > 0);
+  return lines.length > 0 && lines.every(({ product, total }) => product === total);
+}
+
+/** Among "Jumlah", "Harga" and "Total" only a line total is certain. Otherwise the review asks. */
+function correctAmountColumn(table: CsvTable, mapping: ColumnMapping): ColumnMapping {
+  const indexes = listColumnIndexes(table, AMBIGUOUS_AMOUNT_NAMES);
+  if (mapping.amount === undefined || !indexes.includes(mapping.amount)) {
+    return mapping;
+  }
+  // Beside money in and money out, it is the balance.
+  if (mapping.income !== undefined && mapping.expense !== undefined) {
+    return remapColumn(mapping, mapping.amount, null);
+  }
+  // When every quantity is 1 the price also qualifies, and the total is to its right.
+  return indexes.length === 1
+    ? mapping
+    : {
+        ...mapping,
+        amount: [...indexes].reverse().find(index => isLineTotal(table, index, indexes)),
+      };
+}
+
+/** "Jenis" often holds categories, and the types may be under "Status", "Kategori" or no name. */
+function correctTypeColumn(table: CsvTable, mapping: ColumnMapping): ColumnMapping {
+  const { type: namedIndex, ...otherFields } = mapping;
+  if (isMajority(listSampleCells(table, namedIndex), findTypeLabel)) {
+    return mapping;
+  }
+  const untypedMapping = { category: namedIndex, ...otherFields };
+  const typeIndex = table.columnNames.findIndex((name, index) => {
+    const labels = listSampleCells(table, index).map(findTypeLabel);
+    const hasBothTypes = labels.includes('income') && labels.includes('expense');
+    return hasBothTypes && isMajority(labels, Boolean) && !PAYMENT_METHOD_NAME.test(name);
+  });
+  return typeIndex === -1 ? untypedMapping : remapColumn(untypedMapping, typeIndex, 'type');
 }
 
 /** Debit is money out on a bank statement, and money in in a cash book. The running balance tells which. */
-function isCashBook(table: CsvTable, mapping: ColumnMapping): boolean {
+function correctDebitColumn(table: CsvTable, mapping: ColumnMapping): ColumnMapping {
   const balanceIndex = table.columnNames.findIndex(name => /saldo|balance/i.test(name));
   if (balanceIndex === -1 || !/deb[ei]t/i.test(table.columnNames[mapping.expense ?? -1] ?? '')) {
-    return false;
+    return mapping;
   }
 
-  const readNumber = (record: CsvRecord, columnIndex: number | undefined): number =>
-    parseAmountCell(getCell(record, columnIndex)) ?? NaN;
   const entries = getSampleRecords(table).map(record => ({
     balance: readNumber(record, balanceIndex),
     netDebit: readNumber(record, mapping.expense) - readNumber(record, mapping.income),
@@ -34,17 +110,15 @@ function isCashBook(table: CsvTable, mapping: ColumnMapping): boolean {
     );
     return Math.max(...counts);
   }
-  return countConsistentPairs(1) > countConsistentPairs(-1);
+  return countConsistentPairs(1) > countConsistentPairs(-1)
+    ? { ...mapping, income: mapping.expense, expense: mapping.income }
+    : mapping;
 }
 
 /** Maps columns by their names, and corrects the names that the values contradict. */
 export function detectMapping(table: CsvTable): ColumnMapping {
-  const mapping = matchColumnNames(table.columnNames);
-  if (!hasTypeLabels(table, mapping.type)) {
-    mapping.category ??= mapping.type;
-    delete mapping.type;
-  }
-  return isCashBook(table, mapping)
-    ? { ...mapping, income: mapping.expense, expense: mapping.income }
-    : mapping;
+  return [correctExpenseColumn, correctAmountColumn, correctTypeColumn, correctDebitColumn].reduce(
+    (mapping, correctColumn) => correctColumn(table, mapping),
+    matchColumnNames(table.columnNames),
+  );
 }

@@ -44,6 +44,6 @@ test.each(['=1+1', '+62812', '-5', '@budi', '\tx', '\rx', '=A1\nx'])(
   },
 );
 
-test('writes U+FFFD as a question mark, so that import accepts the file', () => {
-  expect(formatExpense({ note: 'Caf\uFFFD' })).toContain(',Caf?\r\n');
+test('escapes U+FFFD, so that import accepts the file', () => {
+  expect(formatExpense({ note: 'Caf\uFFFD' })).toContain(',Caf[U+FFFD]\r\n');
 });

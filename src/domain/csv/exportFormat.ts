@@ -14,9 +14,21 @@ const DIALECTS: Record<CsvSeparator, { delimiter: string; decimalSeparator: stri
 // Papa's default pattern misses multi-line text. Matching leading apostrophes makes the escape reversible.
 const FORMULA_START = /^'*[=+\-@\t\r]/;
 
-/** Removes the apostrophe that export puts before text that a spreadsheet would evaluate. */
-export function unescapeFormula(text: string): string {
-  return text.startsWith("'") && FORMULA_START.test(text) ? text.slice(1) : text;
+/**
+ * Import takes U+FFFD for a decoding error, so one that was pasted into a note is written as
+ * "[U+FFFD]". Text that already looks like this gets one more plus, which makes the escape reversible.
+ */
+function escapeReplacementCharacters(text: string): string {
+  return text.replace(/\uFFFD|\[U(\++)FFFD\]/g, '[U+$1FFFD]');
+}
+
+/** Reverses the two escapes of export: the apostrophe before a formula, and that of U+FFFD. */
+export function unescapeText(text: string): string {
+  const hasFormulaEscape = text.startsWith("'") && FORMULA_START.test(text);
+  return (hasFormulaEscape ? text.slice(1) : text).replace(
+    /\[U\+(\+*)FFFD\]/g,
+    (_match, plusSigns: string) => (plusSigns ? `[U${plusSigns}FFFD]` : '\uFFFD'),
+  );
 }
 
 function formatAmountCell(amount: number, decimalSeparator: string): string {
@@ -54,6 +66,5 @@ export function formatCsvRows(transactions: CsvTransaction[], separator: CsvSepa
     // Import trims unquoted cells, and Papa by itself quotes a surrounding space but not a tab.
     quotes: (cell: string) => cell !== cell.trim(),
   });
-  // Import reads U+FFFD as a decoding error, so one pasted into a note would make it refuse the file.
-  return text.replaceAll('\uFFFD', '?') + LINE_END;
+  return escapeReplacementCharacters(text) + LINE_END;
 }

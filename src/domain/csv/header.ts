@@ -43,6 +43,24 @@ function hasDateCell({ columnNames }: CsvHeader): boolean {
   return columnNames.some(name => DATE_ORDERS.some(order => parseDateTime(name, order) !== null));
 }
 
+function isSubheader({ columnNames }: CsvHeader): boolean {
+  const { date, income, expense } = matchColumnNames(columnNames);
+  // A merged cell leaves the cell below it blank, and a data row has digits.
+  const isLabelRow = columnNames[0]?.trim() === '' && !/\d/.test(columnNames.join(''));
+  return isLabelRow && date === undefined && income !== undefined && expense !== undefined;
+}
+
+/** Joins a header to the line below it, where a merged cell spans "Masuk" and "Keluar". */
+function mergeSubheader(header: CsvHeader, subheader: CsvHeader | undefined): CsvHeader {
+  if (subheader === undefined || !isSubheader(subheader)) {
+    return header;
+  }
+  const columnNames = header.columnNames.map(
+    (name, index) => subheader.columnNames[index]?.trim() || name,
+  );
+  return { ...header, columnNames, lineNumber: subheader.lineNumber, endIndex: subheader.endIndex };
+}
+
 /** Papa opens a quoted field only directly after the delimiter, so `a, "b"` needs the delimiter ", ". */
 function hasSpaceAfterDelimiter({ columnNames, delimiter }: CsvHeader, text: string): boolean {
   const firstOpeningQuote = /[,;|\t] ?"/.exec(text)?.[0];
@@ -57,7 +75,9 @@ function hasSpaceAfterDelimiter({ columnNames, delimiter }: CsvHeader, text: str
  * the widest lines, whose columns the user can map. A line that holds a date is never the header.
  */
 export function findHeader(text: string): CsvHeader | null {
-  const candidates = listHeaderCandidates(text);
+  const candidates = listHeaderCandidates(text).map((line, index, lines) =>
+    mergeSubheader(line, lines[index + 1]),
+  );
   const maxNameCount = Math.max(2, ...candidates.map(countNames));
   const header =
     candidates.find(

@@ -1,3 +1,5 @@
+import { isMonthName } from './dates';
+
 /** Folds case, spacing and punctuation, so that "To_Wallet" and "to wallet:" are equal. */
 export function toKeyword(text: string): string {
   return text.toLowerCase().replace(/[^a-z0-9]/g, '');
@@ -36,4 +38,18 @@ export function isTransferLabel(text: string): boolean {
 
 export function isSummaryLabel(text: string): boolean {
   return /^((sub|grand) ?)?totals?\b|^(jumlah|saldo|sisa|selisih)\b|\bbalance$/i.test(text);
+}
+
+const SUMMARY_WORDS = splitKeywords(`total, totals, subtotal, sub, grand, balance, opening, closing,
+  beginning, ending, previous, income, expense, expenses, jumlah, saldo, sisa, awal, akhir, bulan,
+  minggu, hari, harian, ini, lalu, kemarin, sebelumnya, pemasukan, pengeluaran`);
+
+/** True for "Total Desember" and "Saldo bulan lalu", but not for a top-up's "Saldo GoPay". */
+export function isExactSummaryLabel(text: string): boolean {
+  return (
+    isSummaryLabel(text) &&
+    (text.toLowerCase().match(/[a-z]+/g) ?? []).every(
+      word => SUMMARY_WORDS.includes(word) || isMonthName(word),
+    )
+  );
 }

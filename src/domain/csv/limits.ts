@@ -1,5 +1,5 @@
 export const MAX_CSV_MEGABYTES = 40;
-export const MAX_CSV_BYTE_COUNT = MAX_CSV_MEGABYTES * 1024 * 1024;
+export const MAX_CSV_BYTE_COUNT = MAX_CSV_MEGABYTES * 1_000_000;
 export const MAX_CSV_ROW_COUNT = 250_000;
 export const MAX_CSV_COLUMN_COUNT = 100;
 

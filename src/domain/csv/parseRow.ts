@@ -1,5 +1,6 @@
 import type { CategoryKind } from '../../types/category';
 import type {
+  ColumnMapping,
   CsvRecord,
   CsvTransaction,
   FileConventions,
@@ -11,11 +12,17 @@ import { MAX_WALLET_NAME_LENGTH } from '../limits';
 import { getDayRange } from '../localTime';
 import { findCurrencyLabel, toCurrencyCode } from '../money';
 import { toNameKey } from '../text';
-import { readAmount, type AmountCell } from './amounts';
+import { findMarkedType, readAmount, type AmountCell } from './amounts';
 import { getCell } from './columns';
 import { parseDateTime, parseTime } from './dates';
-import { unescapeFormula } from './exportFormat';
-import { findTypeLabel, isSummaryLabel, isTransferLabel, type TypeLabel } from './keywords';
+import { unescapeText } from './exportFormat';
+import {
+  findTypeLabel,
+  isExactSummaryLabel,
+  isSummaryLabel,
+  isTransferLabel,
+  type TypeLabel,
+} from './keywords';
 import { isLongerThan } from './shortenText';
 
 const LABEL_TYPES: Record<TypeLabel, TransactionType> = {
@@ -62,23 +69,32 @@ function readTimestamp(record: CsvRecord, { options, conventions }: RowContext):
 
 function findType(
   typeText: string,
-  { field, signedAmount }: AmountCell,
+  { field, text, signedAmount }: AmountCell,
   { positiveType }: FileConventions,
 ): TransactionType | null {
   if (field === 'income' || field === 'expense') {
     return field;
   }
-  if (positiveType?.value) {
+  const label = findTypeLabel(typeText);
+  const statedType = label ? LABEL_TYPES[label] : findMarkedType(text);
+  if (statedType === null && positiveType?.value) {
     return signedAmount > 0 ? positiveType.value : OPPOSITE_TYPES[positiveType.value];
   }
-  const label = findTypeLabel(typeText);
-  return label ? LABEL_TYPES[label] : null;
+  return statedType;
 }
 
 /** Returns a wallet or category name, or null for a blank cell or a dash. */
 function readName(record: CsvRecord, columnIndex: number | undefined): string | null {
   const text = getCell(record, columnIndex).trim();
-  return text === '' || text === '-' ? null : unescapeFormula(text).trim();
+  return text === '' || text === '-' ? null : unescapeText(text).trim();
+}
+
+/** A dated row is a sum or a carried balance when it has no type, and no text says otherwise. */
+function isDatedSummary(record: CsvRecord, mapping: ColumnMapping): boolean {
+  const texts = [mapping.type, mapping.category, mapping.note]
+    .map(columnIndex => readName(record, columnIndex))
+    .filter(text => text !== null);
+  return texts.length > 0 && texts.every(isExactSummaryLabel);
 }
 
 export function joinNotes(note: string, extraNote: string): string {
@@ -100,6 +116,9 @@ export function parseRow(record: CsvRecord, context: RowContext): ParsedRow | Ro
   const localOccurredAt = readTimestamp(record, context);
   if (typeof localOccurredAt !== 'number') {
     return localOccurredAt;
+  }
+  if (isDatedSummary(record, mapping)) {
+    return { record, cause: 'summaryRow' };
   }
   const amountCell = readAmount(record, mapping);
   if ('cause' in amountCell) {
@@ -130,8 +149,8 @@ export function parseRow(record: CsvRecord, context: RowContext): ParsedRow | Ro
   const categoryName = type === 'transfer' ? null : readName(record, mapping.category);
   const amount = Math.abs(amountCell.signedAmount);
   const note = joinNotes(
-    unescapeFormula(getCell(record, mapping.note)),
-    unescapeFormula(getCell(record, mapping.extraNote)),
+    unescapeText(getCell(record, mapping.note)),
+    unescapeText(getCell(record, mapping.extraNote)),
   );
   return {
     record,

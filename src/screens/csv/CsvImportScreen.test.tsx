@@ -117,12 +117,12 @@ test('offers the date above to rows without one', async () => {
 });
 
 test('lists a skipped row with its line and cause', async () => {
-  await openReview(`${STATEMENT}2027-01-06,Roti,7rb,\n`);
+  await openReview(`${STATEMENT}2027-01-06,Roti,gratis,\n`);
 
   await pressButton(/^Skipped rows/);
 
   expect(screen.getByText('Line 4')).toBeOnTheScreen();
-  expect(screen.getByText('“7rb” is not an amount')).toBeOnTheScreen();
+  expect(screen.getByText('“gratis” is not an amount')).toBeOnTheScreen();
 });
 
 test('names the wallets and categories that it will create', async () => {

@@ -53,6 +53,15 @@ const LAYOUTS = [
     ),
     expectedBalances: { Cash: 6_458_000 },
   },
+  {
+    name: 'DB and CR after the amounts',
+    text: joinLines(
+      'Tanggal Transaksi,Keterangan,Jumlah,Saldo',
+      '28/11/2026,HONOR,"6,500,000.00 CR","6,500,000.00"',
+      '03/12/2026,BIOSKOP,"42,000.00 DB","6,458,000.00"',
+    ),
+    expectedBalances: { Cash: 6_458_000 },
+  },
 ];
 
 const parseRows = text => Papa.parse(text, { delimiter: ',', skipEmptyLines: true }).data;

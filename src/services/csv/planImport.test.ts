@@ -38,6 +38,24 @@ describe('skipped rows', () => {
     expect(listCauses(plan.skippedRows)).toEqual([[2, 'twoAmounts']]);
   });
 
+  test.each(['TOTAL', 'Total Januari 2027', 'Saldo bulan lalu', 'Opening balance'])(
+    'lists a dated row with the note %p as a sum',
+    async note => {
+      const plan = await planLines(['Date,Note,Credit', `2027-01-31,${note},5`]);
+
+      expect(listCauses(plan.skippedRows)).toEqual([[2, 'summaryRow']]);
+    },
+  );
+
+  test.each(['Saldo GoPay,', 'Total belanja pasar,', 'Total,Bensin'])(
+    'keeps a dated row with the note and category %p',
+    async cells => {
+      const plan = await planLines(['Date,Note,Category,Debit', `2027-01-31,${cells},5`]);
+
+      expect(listTypes(plan)).toEqual(['expense']);
+    },
+  );
+
   test('lists a last row that the file cuts off', async () => {
     const content = `${EXPORT_HEADER}\n2027-01-25,09:00,expense,250`;
 
@@ -71,6 +89,14 @@ describe('direction', () => {
 
   test('reads a negative amount as income when positive ones are expenses', async () => {
     const lines = ['Date,Amount', '2027-01-25,5', '2027-01-25,-9'];
+
+    const plan = await planLines(lines, { positiveType: 'expense' });
+
+    expect(listTypes(plan)).toEqual(['expense', 'income']);
+  });
+
+  test.each(['+9', '9 CR'])('reads %p as income when unmarked amounts are expenses', async text => {
+    const lines = ['Date,Amount', '2027-01-25,5', `2027-01-25,${text}`];
 
     const plan = await planLines(lines, { positiveType: 'expense' });
 

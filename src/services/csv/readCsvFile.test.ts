@@ -50,6 +50,17 @@ test('takes the widest line for the header when it knows no column name', async 
   expect(columnNames).toEqual(['Kapan', 'Berapa', 'Apa']);
 });
 
+test('joins a header of two lines', async () => {
+  const table = await readCsv(
+    joinLines('Tanggal;Mutasi;;Saldo', ';Masuk;Keluar;', '25/01/2027;5;;5'),
+  );
+
+  expect(table).toMatchObject({
+    columnNames: ['Tanggal', 'Masuk', 'Keluar', 'Saldo'],
+    records: [{ lineNumber: 3 }],
+  });
+});
+
 test('keeps the spaces around a value only inside quotes', async () => {
   const { records } = await readCsv('date,amount,note\r\n 2027-01-25 , 5," a "\r\n');
 

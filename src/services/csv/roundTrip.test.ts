@@ -16,11 +16,11 @@ const MAX_ROW_COUNT = 30;
 /** Wallet and category names, which also serve as their ids. */
 const NAMES = ['Bank', '=Dana', '-', 'Kas; "kecil", 2', "'+62", 'Transfer', 'Total', 'Gaji'];
 
-// The database stores no NUL, export replaces U+FFFD, and sqlite-wasm drops a leading U+FEFF on read.
+// The database stores no NUL, and sqlite-wasm drops a leading U+FEFF on read.
 const anyCharacter = fc
   .string({ unit: 'binary', minLength: 1, maxLength: 1 })
-  .filter(character => !'\0\uFFFD\uFEFF'.includes(character));
-const syntaxCharacter = fc.constantFrom(...',;"\'=+-@\t\r\n \u00A0');
+  .filter(character => !'\0\uFEFF'.includes(character));
+const syntaxCharacter = fc.constantFrom(...',;"\'=+-@\t\r\n \u00A0\uFFFD');
 const noteCharacter = fc.oneof(anyCharacter, syntaxCharacter);
 
 const transactionFields = fc
@@ -125,3 +125,16 @@ test('exports every row once when rows of one minute span several pages', async 
 
   expect(text.split('\r\n').slice(1, -1).sort()).toEqual(lines.sort());
 });
+
+test.each(['Caf\uFFFD', '[U+FFFD]', '[U++FFFD]'])(
+  'the note %p survives a round trip',
+  async note => {
+    const source = await createSeededAdapters();
+    await createTransaction(source, { note });
+    const { text } = await createCsvFile(source, { filter: {}, separator: 'comma' });
+
+    const { transactions } = await planCsv(await createSeededAdapters(), text);
+
+    expect(transactions[0].note).toBe(note);
+  },
+);

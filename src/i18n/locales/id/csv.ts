@@ -14,7 +14,7 @@ export const csv: typeof en.csv = {
       comma: { title: 'Koma', hint: 'Google Sheets, Excel berbahasa Inggris, dan aplikasi lain' },
       semicolon: { title: 'Titik koma', hint: 'Excel berbahasa Indonesia, dengan koma desimal' },
     },
-    privacyTitle: 'Siapa pun yang punya filenya bisa membacanya',
+    privacyTitle: 'File ini bisa dibaca siapa saja',
     privacyMessage:
       'Isinya hanya transaksi. Untuk menyimpan catatan, anggaran, dan saldo awal juga, buat cadangan.',
     action: 'Ekspor dan bagikan',
@@ -33,7 +33,7 @@ export const csv: typeof en.csv = {
     sources: {
       spreadsheet: { title: 'Tabel buatanmu', hint: 'Disimpan sebagai CSV dari Excel atau Sheets' },
       app: { title: 'Bekal atau aplikasi lain', hint: 'Hasil ekspor transaksinya' },
-      bank: { title: 'Mutasi rekening', hint: 'Dengan kolom debit dan kredit' },
+      bank: { title: 'Mutasi rekening', hint: 'Diunduh sebagai CSV dari bankmu' },
     },
     limits: 'Maksimal {{megabytes}} MB dan {{rowCount}} baris',
     chooseFile: 'Pilih file',
@@ -74,9 +74,12 @@ export const csv: typeof en.csv = {
     rowCount_other: '{{countText}} baris',
     dateOrderQuestion: '{{example}} itu tanggal berapa?',
     positiveTypeQuestion: '{{example}} itu pengeluaran atau pemasukan?',
-    questionMessage: 'Filenya tidak menjelaskan. Jawabanmu berlaku untuk semua baris.',
-    missingColumnsTitle: 'Kolom mana yang berisi tanggal dan jumlah?',
-    missingColumnsMessage: 'Ketuk kolom di bawah untuk memilih isinya.',
+    questionMessage: 'Filenya tidak menjelaskan. Jawabanmu berlaku untuk semua baris serupa.',
+    missingColumnTitles: {
+      date: 'Kolom mana yang berisi tanggal?',
+      amount: 'Kolom mana yang berisi jumlah uang?',
+    },
+    missingColumnMessage: 'Ketuk kolom di bawah untuk memilih isinya.',
     ready: 'Siap diimpor',
     nothingNewTitle: 'Tidak ada transaksi baru',
     nothingNewMessage: 'Semua baris sudah ada di Bekal atau dilewati.',

@@ -23,7 +23,11 @@ export function ImportQuestion({ request, onChange }: ImportQuestionProps): Reac
   }
 
   if (!hasRequiredColumns(options.mapping)) {
-    return renderBanner(t('csv.review.missingColumnsTitle'), t('csv.review.missingColumnsMessage'));
+    const field = options.mapping.date === undefined ? 'date' : 'amount';
+    return renderBanner(
+      t(`csv.review.missingColumnTitles.${field}`),
+      t('csv.review.missingColumnMessage'),
+    );
   }
   if (conventions.dateOrder?.value === null) {
     const example = conventions.dateOrder.exampleText;
