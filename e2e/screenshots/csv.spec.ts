@@ -59,6 +59,9 @@ test('import', async ({ app, captureScreen }) => {
   await chooseAnotherFile(['Tanggal,Barang,Jumlah,Harga', '2026-12-01,Telur,2,30000']);
   await captureScreen('csv-import-column-question');
 
+  await chooseAnotherFile(['Tanggal,Keluar', '25-Des,25rb']);
+  await captureScreen('csv-import-year-question');
+
   await chooseAnotherFile(['Date,Debit,Currency', '2026-12-01,5,USD']);
   await captureScreen('csv-import-nothing-new');
 

@@ -74,6 +74,8 @@ export interface ImportOptions {
   isDateFilledDown: boolean;
   /** Overrides the detected order. */
   dateOrder?: DateOrder;
+  /** The year of dates that state none. */
+  year?: number;
   /** Overrides the detected type of a positive amount in a row that states no type. */
   positiveType?: CategoryKind;
 }
@@ -88,6 +90,7 @@ export interface Convention<Value> {
 /** Each convention is null when no row depends on it. */
 export interface FileConventions {
   dateOrder: Convention<DateOrder> | null;
+  year: Convention<number> | null;
   positiveType: Convention<CategoryKind> | null;
 }
 

@@ -31,6 +31,22 @@ test('needs no order for dates that have only one reading', async () => {
   expect(dateOrder).toBeNull();
 });
 
+test.each(['25-Dec', '25 Desember', "'25/12"])(
+  'leaves the year of %s undecided',
+  async dateText => {
+    const { year } = await detectFromRows(`${dateText},-1`);
+
+    expect(year).toEqual({ value: null, exampleText: dateText });
+  },
+);
+
+test.each([
+  ['cross into another year', ['25-Dec,-1', '2-Jan,-1']],
+  ['mostly have a year', ['2026-12-24,-1', '2026-12-24,-1', '25-Dec,-1']],
+])('offers no single year for dates that %s', async (_description, rows) => {
+  expect((await detectFromRows(...rows)).year).toBeNull();
+});
+
 test('takes positive amounts for income beside negative ones', async () => {
   const { positiveType } = await detectFromRows('2027-01-25,8000', '2027-01-26,(25)');
 

@@ -108,9 +108,15 @@ export function parseTime(text: string): number | null {
  * Parses a date with an optional time as a local timestamp. A time in UTC is converted to the
  * device's zone; a time with any other offset is already the one that the user saw.
  */
-export function parseDateTime(text: string, dateOrder: DateOrder): number | null {
+export function parseDateTime(
+  text: string,
+  dateOrder: DateOrder,
+  defaultYear?: number | null,
+): number | null {
   const { dateText, timeText, isUtc } = splitDateTime(text);
-  const date = parseDate(dateText, dateOrder);
+  const date =
+    parseDate(dateText, dateOrder) ??
+    (defaultYear ? parseDate(`${dateText}/${defaultYear}`, dateOrder) : null);
   const time = parseTime(timeText);
   if (date === null || time === null) {
     return null;

@@ -51,7 +51,8 @@ export interface ParsedRow {
 
 function readTimestamp(record: CsvRecord, { options, conventions }: RowContext): number | RowIssue {
   const dateText = getCell(record, options.mapping.date);
-  const timestamp = parseDateTime(dateText, conventions.dateOrder?.value ?? 'dayFirst');
+  const { dateOrder, year } = conventions;
+  const timestamp = parseDateTime(dateText, dateOrder?.value ?? 'dayFirst', year?.value);
   if (timestamp === null) {
     return record.cells.some(isSummaryLabel)
       ? { record, cause: 'summaryRow' }

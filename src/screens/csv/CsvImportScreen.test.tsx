@@ -88,6 +88,20 @@ test('applies the answered date order', async () => {
   expect(await screen.findByText('Ready to import · 2 Jan')).toBeOnTheScreen();
 });
 
+test('applies the answered year to dates without one', async () => {
+  await openReview(joinLines('Date,Debit', '25-Dec,5'));
+
+  await selectOption('2026');
+
+  expect(await screen.findByText('Ready to import · 25 Dec 2026')).toBeOnTheScreen();
+});
+
+test('asks which column is the amount when "Jumlah" may be a quantity', async () => {
+  await openReview(joinLines('Tanggal,Jumlah,Harga', '2027-01-05,2,30000'));
+
+  expect(screen.getByText('Which column holds the amount?')).toBeOnTheScreen();
+});
+
 test('asks whether a list of positive amounts is expenses', async () => {
   const adapters = await openReview(joinLines('Tanggal,Jumlah', '2027-01-05,25.000'));
 

@@ -69,6 +69,7 @@ export const csv = {
     rowCount_one: '{{countText}} row',
     rowCount_other: '{{countText}} rows',
     dateOrderQuestion: 'Which date is {{example}}?',
+    yearQuestion: 'Which year is {{example}} in?',
     positiveTypeQuestion: 'Is {{example}} an expense or income?',
     questionMessage: 'The file doesn’t say. Your answer applies to every row like it.',
     missingColumnTitles: {
@@ -101,6 +102,7 @@ export const csv = {
     defaultWalletHint: 'For rows without one',
     dateOrder: 'Date order',
     dateOrders: { dayFirst: 'Day first', monthFirst: 'Month first' },
+    year: 'Year',
     positiveType: 'Amounts without a minus',
     currency: 'Currency to import',
     currencyHint: 'Amounts aren’t converted',

@@ -73,6 +73,7 @@ export const csv: typeof en.csv = {
     rowCount_one: '{{countText}} baris',
     rowCount_other: '{{countText}} baris',
     dateOrderQuestion: '{{example}} itu tanggal berapa?',
+    yearQuestion: '{{example}} itu tahun berapa?',
     positiveTypeQuestion: '{{example}} itu pengeluaran atau pemasukan?',
     questionMessage: 'Filenya tidak menjelaskan. Jawabanmu berlaku untuk semua baris serupa.',
     missingColumnTitles: {
@@ -105,6 +106,7 @@ export const csv: typeof en.csv = {
     defaultWalletHint: 'Untuk baris tanpa dompet',
     dateOrder: 'Urutan tanggal',
     dateOrders: { dayFirst: 'Tanggal dulu', monthFirst: 'Bulan dulu' },
+    year: 'Tahun',
     positiveType: 'Jumlah tanpa tanda minus',
     currency: 'Mata uang yang diimpor',
     currencyHint: 'Jumlah tidak dikonversi',

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
 import { useAdapters } from '../../../adapters/AdaptersContext';
 import { Banner } from '../../../components/ui/Banner';
 import { isBackupDue } from '../../../domain/backup/backupPrompt';
@@ -11,7 +12,7 @@ import { useAppDispatch, useAppSelector, useSettings } from '../../../state/hook
 import { updateDisplay } from '../../../state/slices/displaySlice';
 import { useLastBackupLabel } from '../hooks/useLastBackupLabel';
 
-export function BackupPrompt(): ReactElement | null {
+export function BackupPrompt({ style }: Pick<ViewProps, 'style'>): ReactElement | null {
   const { t } = useTranslation();
   const { clock } = useAdapters();
   const navigation = useNavigation();
@@ -26,12 +27,16 @@ export function BackupPrompt(): ReactElement | null {
     return null;
   }
   return (
-    <Banner
-      icon="archive"
-      title={t('backup.prompt.title')}
-      message={t('backup.prompt.message', { lastBackup })}
-      action={{ label: t('backup.prompt.action'), onPress: () => navigation.navigate('Backup') }}
-      onDismiss={() => dispatch(updateDisplay({ backupPromptDismissedAt: clock.getCurrentTime() }))}
-    />
+    <View style={style}>
+      <Banner
+        icon="archive"
+        title={t('backup.prompt.title')}
+        message={t('backup.prompt.message', { lastBackup })}
+        action={{ label: t('backup.prompt.action'), onPress: () => navigation.navigate('Backup') }}
+        onDismiss={() =>
+          dispatch(updateDisplay({ backupPromptDismissedAt: clock.getCurrentTime() }))
+        }
+      />
+    </View>
   );
 }

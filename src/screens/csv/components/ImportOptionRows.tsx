@@ -41,7 +41,7 @@ export function ImportOptionRows({
 }: ImportOptionRowsProps): ReactElement {
   const { t } = useTranslation();
   const { currencySymbol } = useSettings();
-  const { dateOrderOptions, positiveTypeOptions } = useConventionOptions(conventions);
+  const { dateOrderOptions, yearOptions, positiveTypeOptions } = useConventionOptions(conventions);
   const dateIndex = options.mapping.date;
   const hasUndatedEntry = useMemo(
     () =>
@@ -74,6 +74,15 @@ export function ImportOptionRows({
             options={dateOrderOptions}
             selectedValue={conventions.dateOrder.value}
             onSelect={dateOrder => onChange({ dateOrder })}
+          />
+        )}
+        {conventions.year?.value && (
+          <OptionRow
+            {...FIELD_ICONS.date}
+            title={t('csv.review.year')}
+            options={yearOptions}
+            selectedValue={String(conventions.year.value)}
+            onSelect={year => onChange({ year: Number(year) })}
           />
         )}
         {conventions.positiveType?.value && (

@@ -16,7 +16,7 @@ interface ImportQuestionProps {
 export function ImportQuestion({ request, onChange }: ImportQuestionProps): ReactElement {
   const { t } = useTranslation();
   const { options, conventions } = request;
-  const { dateOrderOptions, positiveTypeOptions } = useConventionOptions(conventions);
+  const { dateOrderOptions, yearOptions, positiveTypeOptions } = useConventionOptions(conventions);
 
   function renderBanner(title: string, message = t('csv.review.questionMessage')): ReactElement {
     return <Banner icon="help-circle" title={title} message={message} />;
@@ -35,6 +35,14 @@ export function ImportQuestion({ request, onChange }: ImportQuestionProps): Reac
       <>
         {renderBanner(t('csv.review.dateOrderQuestion', { example }))}
         <RadioRows options={dateOrderOptions} onSelect={dateOrder => onChange({ dateOrder })} />
+      </>
+    );
+  }
+  if (conventions.year?.value === null) {
+    return (
+      <>
+        {renderBanner(t('csv.review.yearQuestion', { example: conventions.year.exampleText }))}
+        <RadioRows options={yearOptions} onSelect={year => onChange({ year: Number(year) })} />
       </>
     );
   }

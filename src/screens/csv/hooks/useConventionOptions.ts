@@ -6,15 +6,18 @@ import type { CategoryKind } from '../../../types/category';
 import { DATE_ORDERS, type DateOrder, type FileConventions } from '../../../types/csv';
 import { FIELD_ICONS } from '../fieldIcons';
 
+const YEAR_OPTION_COUNT = 6;
+
 interface ConventionOptions {
   dateOrderOptions: Option<DateOrder>[];
+  yearOptions: Option<string>[];
   positiveTypeOptions: Option<CategoryKind>[];
 }
 
 /** Returns the choices for each convention. A date order shows how it reads the file's example. */
 export function useConventionOptions({ dateOrder }: FileConventions): ConventionOptions {
   const { t } = useTranslation();
-  const { formatPattern } = useFormatter();
+  const { formatPattern, today } = useFormatter();
   return {
     dateOrderOptions: DATE_ORDERS.map(value => {
       const exampleDate = parseDateTime(dateOrder?.exampleText ?? '', value);
@@ -24,6 +27,10 @@ export function useConventionOptions({ dateOrder }: FileConventions): Convention
         title: t(`csv.review.dateOrders.${value}`),
         subtitle: exampleDate === null ? undefined : formatPattern(exampleDate, 'D MMMM YYYY'),
       };
+    }),
+    yearOptions: Array.from({ length: YEAR_OPTION_COUNT }, (_, index) => {
+      const value = String(new Date(today).getUTCFullYear() - index);
+      return { ...FIELD_ICONS.date, value, title: value };
     }),
     positiveTypeOptions: (['expense', 'income'] as const).map(value => ({
       ...FIELD_ICONS[value],
