@@ -44,6 +44,16 @@ test.each(['Status', 'Kategori', ''])('finds the types in a column named %p', as
   expect(mapping).toEqual({ date: 0, type: 1, amount: 2 });
 });
 
+test('swaps "Jenis" and "Kategori" when each holds the values of the other', async () => {
+  const mapping = await detectFromLines(
+    'Tanggal,Kategori,Jenis,Jumlah',
+    '2027-01-25,Pemasukan,Gaji,9',
+    '2027-01-26,Pengeluaran,Makan,5',
+  );
+
+  expect(mapping).toEqual({ date: 0, type: 1, category: 2, amount: 3 });
+});
+
 test('does not take a payment method for the type', async () => {
   const mapping = await detectFromLines(
     'Tanggal,Cara bayar,Jumlah',

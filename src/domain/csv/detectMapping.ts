@@ -78,13 +78,15 @@ function correctTypeColumn(table: CsvTable, mapping: ColumnMapping): ColumnMappi
   if (isMajority(listSampleCells(table, namedIndex), findTypeLabel)) {
     return mapping;
   }
-  const untypedMapping = { category: namedIndex, ...otherFields };
   const typeIndex = table.columnNames.findIndex((name, index) => {
     const labels = listSampleCells(table, index).map(findTypeLabel);
     const hasBothTypes = labels.includes('income') && labels.includes('expense');
     return hasBothTypes && isMajority(labels, Boolean) && !PAYMENT_METHOD_NAME.test(name);
   });
-  return typeIndex === -1 ? untypedMapping : remapColumn(untypedMapping, typeIndex, 'type');
+  return {
+    category: namedIndex,
+    ...(typeIndex === -1 ? otherFields : remapColumn(otherFields, typeIndex, 'type')),
+  };
 }
 
 /** Debit is money out on a bank statement, and money in in a cash book. The running balance tells which. */

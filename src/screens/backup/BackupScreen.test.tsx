@@ -76,6 +76,14 @@ describe('prompt', () => {
     expect(screen.getByText('Time for a backup')).toBeOnTheScreen();
   });
 
+  test('also appears on the Notes tab', async () => {
+    await openWalletAfter(30);
+
+    await selectTab('Notes');
+
+    expect(screen.getByText('Time for a backup')).toBeOnTheScreen();
+  });
+
   test('does not appear for a new user who entered an old transaction', async () => {
     await openWalletAfter(29, { occurredAt: Date.UTC(2025, 0, 1) });
 

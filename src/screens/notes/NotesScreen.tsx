@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SearchField } from '../../components/forms/SearchField';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
@@ -8,6 +9,8 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { useListNotesInfiniteQuery } from '../../state/api/notesApi';
+import { spacing } from '../../theme';
+import { BackupPrompt } from '../backup/components/BackupPrompt';
 import { NoteList, type NoteListHandle } from './components/NoteList';
 import { QuickCapture } from './components/QuickCapture';
 
@@ -80,10 +83,19 @@ export function NotesScreen(): ReactElement {
       <NoteList
         ref={listRef}
         notes={notes}
-        header={<QuickCapture isHidden={isSearching} />}
+        header={
+          <>
+            <QuickCapture isHidden={isSearching} />
+            {!isSearching && <BackupPrompt style={styles.backupPrompt} />}
+          </>
+        }
         emptyContent={renderEmptyContent()}
         onEndReached={() => hasNextPage && fetchNextPage()}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  backupPrompt: { marginBottom: spacing.md },
+});
