@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +33,10 @@ function selectVisibleCategories(
     : categories.slice(0, count);
 }
 
-export function CategoryGrid({ kind, categories }: CategoryGridProps): ReactElement {
+export const CategoryGrid = memo(function CategoryGridView({
+  kind,
+  categories,
+}: CategoryGridProps): ReactElement {
   const { t } = useTranslation();
   const listSheet = useDisclosure();
   const creationSheet = useDisclosure();
@@ -78,7 +81,7 @@ export function CategoryGrid({ kind, categories }: CategoryGridProps): ReactElem
       <CategorySheet {...creationSheet.props} kind={kind} onSaved={field.onChange} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/AdaptersContext';
@@ -7,7 +7,7 @@ import { toInstant, toLocalTimestamp } from '../../../domain/localTime';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import type { TransactionDraft } from '../transactionDraft';
 
-export function DateTimeChips(): ReactElement {
+export const DateTimeChips = memo(function DateTimeChipsView(): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = useAdapters();
   const { formatRelativeDate, formatTime } = useFormatter();
@@ -40,4 +40,4 @@ export function DateTimeChips(): ReactElement {
       )}
     </>
   );
-}
+});

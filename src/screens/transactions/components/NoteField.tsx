@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +11,7 @@ import { countCharacters } from '../../../domain/text';
 import { sizes } from '../../../theme';
 import type { TransactionDraft } from '../transactionDraft';
 
-export function NoteField(): ReactElement {
+export const NoteField = memo(function NoteFieldView(): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController<TransactionDraft, 'note'>({
     name: 'note',
@@ -39,7 +39,7 @@ export function NoteField(): ReactElement {
       <FieldError message={fieldState.error?.message} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0 },

@@ -101,7 +101,7 @@ export function TransactionEditor({
 
   const footer = (
     <>
-      <AmountKeypad />
+      <AmountKeypad form={form} />
       <View style={styles.actions}>
         {stored && (
           <>
