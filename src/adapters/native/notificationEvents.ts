@@ -50,7 +50,11 @@ export function createNotificationEvents(): Pick<
 
   async function forwardInitialEvent(): Promise<void> {
     const detail = await notifee.getInitialNotification();
-    forwardEvent(detail && acceptEvent({ type: EventType.PRESS, detail }));
+    const event = detail && toPressEvent(detail);
+    // Android also returns the last Snooze or Done, which an earlier JS runtime may have handled.
+    if (event && isNavigationEvent(event)) {
+      forwardEvent(acceptEvent({ type: EventType.PRESS, detail }));
+    }
   }
 
   // iOS emits the press that launched the app before the navigator subscribes.

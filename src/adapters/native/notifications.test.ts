@@ -257,6 +257,13 @@ describe('events', () => {
     expect(await subscribeListener(scheduler)).not.toHaveBeenCalled();
   });
 
+  test('ignores a Snooze that Android keeps as the initial notification', async () => {
+    const { scheduler, nativeModule } = await loadScheduler('android');
+    nativeModule.getInitialNotification.mockResolvedValue(createPressEvent('snooze').detail);
+
+    expect(await subscribeListener(scheduler)).not.toHaveBeenCalled();
+  });
+
   test('buffers a foreground event until the app subscribes', async () => {
     const { scheduler, emitForegroundEvent } = await loadScheduler('ios');
 
