@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GroupedRow } from '../../../components/lists/GroupedRow';
 import { SwipeToDelete } from '../../../components/lists/SwipeToDelete';
 import { Icon } from '../../../components/ui/Icon';
@@ -15,6 +15,9 @@ import { formatRowDetails } from '../reminderLabels';
 import type { ReminderListItem } from '../reminderListItems';
 
 const DETAIL_ICON_SIZE = 13;
+
+/** With less width than this at the default text size, the title moves below the time. */
+const MIN_TITLE_WIDTH = 120;
 
 interface ReminderRowProps extends Omit<
   Extract<ReminderListItem, { type: 'row' }>,
@@ -36,6 +39,7 @@ function ReminderRowView({
 }: ReminderRowProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const isOn = group !== 'past' && reminder.state !== 'disabled';
   const color = isOn ? 'text' : 'textSubtle';
   const time = formatter.formatTime(toLocalTimestamp(reminder.notifyAt));
@@ -60,7 +64,7 @@ function ReminderRowView({
               <Text variant="section" color={color} isNumeric>
                 {time}
               </Text>
-              <View style={styles.texts}>
+              <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
                 <Text variant="row" color={color} numberOfLines={2}>
                   {reminder.title}
                 </Text>
@@ -111,5 +115,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: spacing.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
