@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { payBill } from '../../../../test/bills';
 import {
   createSeededAdapters,
   createWallet,
@@ -11,13 +12,13 @@ import {
   enterText,
   pressButton,
   renderApp,
-  runAndFlush,
   selectOption,
   selectTab,
   suspendApp,
 } from '../../../../test/renderApp';
+import { renderWalletTab } from '../../../../test/walletFlows';
 import { updateRow } from '../../../database/sql';
-import { DAY_MS, HOUR_MS } from '../../../domain/localTime';
+import { DAY_MS } from '../../../domain/localTime';
 import { deleteCategory } from '../../../services/categories';
 
 let adapters;
@@ -31,21 +32,6 @@ beforeEach(async () => {
 });
 
 const queryPayButton = () => screen.queryByRole('button', { name: 'Mark as paid, Rent' });
-
-async function renderWallet() {
-  await renderApp(adapters);
-  await selectTab('Wallet');
-}
-
-async function payBill() {
-  await pressButton('Mark as paid, Rent');
-  await pressButton('Save expense');
-}
-
-async function pressNotificationPayAction() {
-  await suspendApp(adapters, HOUR_MS);
-  await runAndFlush(() => adapters.notifications.pressNotification('pay'));
-}
 
 test('a bill from the editor can be paid although notifications are denied', async () => {
   adapters.notifications.permissionResponse = 'denied';
@@ -68,7 +54,7 @@ test('a bill from the editor can be paid although notifications are denied', asy
 
 test('the amount of an overdue one-time bill is edited from its row', async () => {
   await createBillReminder(adapters, { repeat: 'none' });
-  await renderWallet();
+  await renderWalletTab(adapters);
   await suspendApp(adapters, DAY_MS);
 
   await pressButton(/^Rent, Overdue/);
@@ -88,7 +74,7 @@ describe('a monthly bill due today', () => {
   );
 
   test('is settled by saving its expense', async () => {
-    await renderWallet();
+    await renderWalletTab(adapters);
 
     await payBill();
 
@@ -97,7 +83,7 @@ describe('a monthly bill due today', () => {
   });
 
   test('stays due when the editor is cancelled', async () => {
-    await renderWallet();
+    await renderWalletTab(adapters);
 
     await pressButton('Mark as paid, Rent');
     await pressButton('Close');
@@ -107,7 +93,7 @@ describe('a monthly bill due today', () => {
   });
 
   test('can be paid again the next month', async () => {
-    await renderWallet();
+    await renderWalletTab(adapters);
     await payBill();
 
     await suspendApp(adapters, 24 * DAY_MS);
@@ -117,7 +103,7 @@ describe('a monthly bill due today', () => {
   });
 
   test('is due again when its expense is deleted', async () => {
-    await renderWallet();
+    await renderWalletTab(adapters);
     await payBill();
 
     await pressButton(/^Rent/);
@@ -127,7 +113,7 @@ describe('a monthly bill due today', () => {
   });
 
   test('is overdue the next day', async () => {
-    await renderWallet();
+    await renderWalletTab(adapters);
 
     await suspendApp(adapters, DAY_MS);
 
@@ -135,7 +121,7 @@ describe('a monthly bill due today', () => {
   });
 
   test('is skipped without an expense', async () => {
-    await renderWallet();
+    await renderWalletTab(adapters);
 
     await pressButton('Skip, Rent');
 
@@ -144,7 +130,7 @@ describe('a monthly bill due today', () => {
   });
 
   test('is due again when the skip is undone', async () => {
-    await renderWallet();
+    await renderWalletTab(adapters);
     await pressButton('Skip, Rent');
 
     await pressButton('Undo');
@@ -152,63 +138,9 @@ describe('a monthly bill due today', () => {
     expect(queryPayButton()).toBeOnTheScreen();
   });
 
-  test('is paid from its notification', async () => {
-    await renderApp(adapters);
-
-    await pressNotificationPayAction();
-    await pressButton('Save expense');
-
-    expect(await getBalances(adapters)).toEqual({ Cash: 0, Bank: -1_500_000 });
-  });
-
-  test('is not paid a second time from its notification', async () => {
-    await renderWallet();
-    await suspendApp(adapters, HOUR_MS);
-    const [notificationId] = adapters.notifications.displayed.keys();
-    await payBill();
-
-    await runAndFlush(() => adapters.notifications.pressNotification('pay', notificationId));
-
-    expect(screen.getByText('This bill is already paid or skipped.')).toBeOnTheScreen();
-  });
-
-  test('is paid once when two editors are open for it', async () => {
-    await renderWallet();
-    await pressButton('Mark as paid, Rent');
-    await pressNotificationPayAction();
-
-    await pressButton('Save expense');
-    await pressButton('Save expense');
-
-    expect(await getBalances(adapters)).toEqual({ Cash: 0, Bank: -1_500_000 });
-  });
-
-  test.each([
-    ['paid', payBill],
-    ['skipped', () => pressButton('Skip, Rent')],
-  ])('does not notify once it is %s', async (_state, settleBill) => {
-    await renderWallet();
-    await settleBill();
-
-    await suspendApp(adapters, HOUR_MS);
-
-    expect(adapters.notifications.deliveries).toEqual([]);
-  });
-
-  test('notifies after all when its expense is deleted', async () => {
-    await renderWallet();
-    await payBill();
-    await pressButton(/^Rent/);
-    await pressButton(/^Delete/);
-
-    await suspendApp(adapters, HOUR_MS);
-
-    expect(adapters.notifications.deliveries).toMatchObject([{ title: 'Rent' }]);
-  });
-
   test('appears after a failed read is retried', async () => {
     const stopFailing = adapters.database.failStatements(sql => sql.includes('FROM reminders'));
-    await renderWallet();
+    await renderWalletTab(adapters);
     stopFailing();
 
     await pressButton('Retry');
@@ -218,7 +150,7 @@ describe('a monthly bill due today', () => {
 
   test('is paid from an active wallet after its own is archived', async () => {
     await updateRow(adapters.database, 'wallets', bank.id, { archived: true });
-    await renderWallet();
+    await renderWalletTab(adapters);
 
     await payBill();
 
@@ -228,7 +160,7 @@ describe('a monthly bill due today', () => {
   test('is paid in the replacement of its deleted category', async () => {
     const replacementId = await getCategoryId(adapters, 'Bills');
     await deleteCategory(adapters, { category: { id: housingId, kind: 'expense' }, replacementId });
-    await renderWallet();
+    await renderWalletTab(adapters);
 
     await payBill();
 
