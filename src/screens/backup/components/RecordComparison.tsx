@@ -48,7 +48,7 @@ export function RecordComparison({
             style={styles.row}
           >
             <RecordIcon tableName={tableName} />
-            <Text variant="label" style={styles.label}>
+            <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
               {label}
             </Text>
             <Text {...cellProps} color="textSubtle">
