@@ -2,6 +2,16 @@
 // After a dependency changes, run: node scripts/licenses.mjs > src/assets/licenses.json
 import { readdirSync, readFileSync } from 'node:fs';
 
+/** MIT projects that ship no licence file, by name prefix. From their repositories or manifests. */
+const MIT_COPYRIGHT_HOLDERS = [
+  ['Ionicons', 'Drifty (Ionic)'],
+  ['@gluestack-', 'GeekyAnts'],
+  ['@react-native-async-storage/', 'Krzysztof Borowy and contributors'],
+  ['react-native-nitro-image', 'Marc Rousavy'],
+  ['react-native-nitro-sqlite', 'Margelo and contributors'],
+  ['react-native-vision-camera', 'Marc Rousavy'],
+];
+
 function readManifest(directory) {
   return JSON.parse(readFileSync(`${directory}/package.json`, 'utf8'));
 }
@@ -15,16 +25,29 @@ function readParagraphs(path) {
     .filter(Boolean);
 }
 
+/** Puts the project's copyright holder above the MIT terms, which are the same in every package. */
+function describeMitProject(name) {
+  const [, holder] = MIT_COPYRIGHT_HOLDERS.find(([prefix]) => name.startsWith(prefix)) ?? [];
+  if (holder === undefined) {
+    throw new Error(`Package has no licence file and no MIT_COPYRIGHT_HOLDERS entry: name=${name}`);
+  }
+  const mitParagraphs = readParagraphs('node_modules/react/LICENSE').map(paragraph =>
+    paragraph.startsWith('Copyright') ? `Copyright (c) ${holder}` : paragraph,
+  );
+  return { name, license: 'MIT', paragraphs: mitParagraphs };
+}
+
 function describePackage(name) {
   const directory = `node_modules/${name}`;
   const fileName = readdirSync(directory).find(entry => /^licen[cs]e/i.test(entry));
-  // Most gluestack manifests name no licence. Their repository's is MIT.
-  const license =
-    readManifest(directory).license ?? (name.startsWith('@gluestack-') ? 'MIT' : null);
-  if (license === null) {
+  if (fileName === undefined) {
+    return describeMitProject(name);
+  }
+  const { license } = readManifest(directory);
+  if (license === undefined) {
     throw new Error(`Package declares no licence: name=${name}`);
   }
-  return { name, license, paragraphs: fileName ? readParagraphs(`${directory}/${fileName}`) : [] };
+  return { name, license, paragraphs: readParagraphs(`${directory}/${fileName}`) };
 }
 
 const packages = [
@@ -33,7 +56,7 @@ const packages = [
     license: 'OFL-1.1',
     paragraphs: readParagraphs('src/assets/fonts/OFL.txt'),
   },
-  { name: 'Ionicons', license: 'MIT', paragraphs: [] },
+  describeMitProject('Ionicons'),
   ...Object.keys(readManifest('.').dependencies).map(describePackage),
 ];
 

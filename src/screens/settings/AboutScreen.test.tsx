@@ -28,3 +28,7 @@ test('licenses.json equals the output of scripts/licenses.mjs for the current de
 
   expect(licenses).toEqual(JSON.parse(output));
 });
+
+test('every licence has a text', () => {
+  expect(licenses.entries.filter(entry => entry.paragraphIndexes.length === 0)).toEqual([]);
+});

@@ -16,7 +16,6 @@ import { spacing } from '../../theme';
 interface LicenseEntry {
   name: string;
   license: string;
-  /** Empty when the package ships no licence file. */
   paragraphIndexes: number[];
 }
 
@@ -62,8 +61,7 @@ export function LicensesScreen(): ReactElement {
       />
       <Sheet {...sheet.props} title={selectedEntry.name}>
         <Text variant="caption" color="textMuted" selectable>
-          {getLicenseText(selectedEntry) ||
-            t('about.licenseSummary', { license: selectedEntry.license })}
+          {getLicenseText(selectedEntry)}
         </Text>
       </Sheet>
     </Screen>

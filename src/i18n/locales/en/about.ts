@@ -20,5 +20,4 @@ export const about = {
   licenses: 'Open-source licences',
   licensesIntroduction:
     'Bekal is built with these fonts and libraries. Thank you to everyone who made them.',
-  licenseSummary: 'Published under the {{license}} licence.',
 };

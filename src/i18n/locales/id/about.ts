@@ -23,5 +23,4 @@ export const about: typeof en.about = {
   licenses: 'Lisensi sumber terbuka',
   licensesIntroduction:
     'Bekal dibuat dengan font dan pustaka berikut. Terima kasih kepada semua pembuatnya.',
-  licenseSummary: 'Diterbitkan dengan lisensi {{license}}.',
 };
