@@ -6,7 +6,7 @@ test('back up, erase and restore', async ({ app, captureScreen }) => {
   await app.launch({ hasSampleData: true });
   await app.advanceClock(31 * DAY_MS);
   await app.selectTab(app.t('app.tabs.Wallet'));
-  await app.getByText(app.t('backup.prompt.title')).waitFor();
+  await app.getByRole('button', app.t('backup.prompt.action')).waitFor();
   await captureScreen('backup-prompt');
 
   await openSettingsRow(app, 'backup.title');
