@@ -18,6 +18,7 @@ import {
 } from 'react-native';
 import { createThemedStyles, fonts, radii, spacing, typography, useTheme } from '../../theme';
 import { Input, InputField } from '../gluestack';
+import { memoWithStableHandlers } from '../memoWithStableHandlers';
 import { Text } from '../ui/Text';
 import { FieldError } from './FieldError';
 import { getCaretProps } from './getCaretProps';
@@ -39,7 +40,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
-export function TextField({
+export const TextField = memoWithStableHandlers(function TextFieldView({
   label,
   errorMessage,
   prefix,
@@ -112,7 +113,7 @@ export function TextField({
       <FieldError message={errorMessage} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   container: { gap: spacing.xs },

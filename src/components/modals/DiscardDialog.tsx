@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { memoWithStableHandlers } from '../memoWithStableHandlers';
 import { Dialog } from './Dialog';
 import type { OverlayProps } from './useOverlay';
 
-export function DiscardDialog({
+export const DiscardDialog = memoWithStableHandlers(function DiscardDialogView({
   onDiscard,
   ...overlayProps
 }: OverlayProps & { onDiscard(): void }): ReactElement {
@@ -19,4 +20,4 @@ export function DiscardDialog({
       onConfirm={onDiscard}
     />
   );
-}
+});

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { radii, sizes, spacing, useTheme, type ColorToken } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { BaseButton } from '../gluestack';
+import { memoWithStableHandlers } from '../memoWithStableHandlers';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -24,7 +25,7 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+export const Button = memoWithStableHandlers(function ButtonView({
   label,
   onPress,
   variant = 'primary',
@@ -53,7 +54,7 @@ export function Button({
       </Text>
     </BaseButton>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

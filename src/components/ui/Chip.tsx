@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import type { IconName } from '../../types/icon';
+import { memoWithStableHandlers } from '../memoWithStableHandlers';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,7 +24,7 @@ interface ChipProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({
+export const Chip = memoWithStableHandlers(function ChipView({
   label,
   onPress,
   accessibilityLabel,
@@ -65,7 +66,7 @@ export function Chip({
       {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   chip: {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { createThemedStyles, radii, sizes, type ColorToken } from '../../theme';
 import type { IconName } from '../../types/icon';
+import { memoWithStableHandlers } from '../memoWithStableHandlers';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -14,7 +15,7 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memoWithStableHandlers(function IconButtonView({
   icon,
   label,
   onPress,
@@ -34,7 +35,7 @@ export function IconButton({
       <Icon name={icon} size={22} color={color ?? (isOnHeader ? 'onHeader' : 'textMuted')} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   button: {

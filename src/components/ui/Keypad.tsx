@@ -1,8 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { COMPACT_FONT_SCALE, createThemedStyles, radii, sizes } from '../../theme';
 import type { IconName } from '../../types/icon';
+import { memoWithStableHandlers } from '../memoWithStableHandlers';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,49 +26,64 @@ interface KeypadProps {
   onKeyLongPress?(value: string): void;
 }
 
-export const Keypad = memo(function KeypadView({
-  rows,
-  onKeyPress,
-  onKeyLongPress,
-}: KeypadProps): ReactElement {
+interface KeyButtonProps extends KeypadKey {
+  onPress(): void;
+  onLongPress?(): void;
+}
+
+const KeyButton = memoWithStableHandlers(function KeyButtonView({
+  value,
+  text = value,
+  icon,
+  label = text,
+  isAccented,
+  ...handlers
+}: KeyButtonProps): ReactElement {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
+  const color = isAccented ? 'primary' : 'text';
+  return (
+    <Touchable
+      {...handlers}
+      label={label}
+      hitSlop={KEY_GAP / 2}
+      style={[styles.key, isShortWindow && styles.shortKey, isAccented && styles.accentedKey]}
+    >
+      {icon ? (
+        <Icon name={icon} size={23} color={color} />
+      ) : (
+        <Text
+          variant="headline"
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {text}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+export function Keypad({ rows, onKeyPress, onKeyLongPress }: KeypadProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.keypad}>
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {row.map(({ value, text = value, icon, label = text, isAccented }) => (
-            <Touchable
-              key={value}
-              label={label}
-              hitSlop={KEY_GAP / 2}
-              onPress={() => onKeyPress(value)}
-              onLongPress={onKeyLongPress && (() => onKeyLongPress(value))}
-              style={[
-                styles.key,
-                isShortWindow && styles.shortKey,
-                isAccented && styles.accentedKey,
-              ]}
-            >
-              {icon ? (
-                <Icon name={icon} size={23} color={isAccented ? 'primary' : 'text'} />
-              ) : (
-                <Text
-                  variant="headline"
-                  weight="semibold"
-                  color={isAccented ? 'primary' : 'text'}
-                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                >
-                  {text}
-                </Text>
-              )}
-            </Touchable>
+          {row.map(key => (
+            <KeyButton
+              key={key.value}
+              {...key}
+              onPress={() => onKeyPress(key.value)}
+              onLongPress={onKeyLongPress && (() => onKeyLongPress(key.value))}
+            />
           ))}
         </View>
       ))}
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   keypad: { gap: KEY_GAP },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { sizes, spacing, type ColorToken } from '../../theme';
 import type { IconName } from '../../types/icon';
+import { memoWithStableHandlers } from '../memoWithStableHandlers';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -14,7 +15,7 @@ interface TextButtonProps extends Pick<TouchableProps, 'cancelable'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextButton({
+export const TextButton = memoWithStableHandlers(function TextButtonView({
   label,
   onPress,
   icon,
@@ -35,7 +36,7 @@ export function TextButton({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,0 +1,36 @@
+import memoize from 'lodash-es/memoize';
+import { memo, useInsertionEffect, useRef, useState, type ReactElement } from 'react';
+
+type Handlers = Record<string, ((...eventArguments: unknown[]) => unknown) | undefined>;
+
+const HANDLER_NAME = /^on[A-Z]/;
+
+/**
+ * Like `memo`, but a new function in an `on…` prop causes no render either: `View` receives a stable
+ * function that calls the latest one. A key press in a form then re-renders only what it changed.
+ */
+export function memoWithStableHandlers<Props extends object>(
+  View: (props: Props) => ReactElement,
+): (props: Props) => ReactElement {
+  const MemoizedView = memo(View) as typeof View;
+
+  return function StableHandlers(props: Props): ReactElement {
+    const latestPropsRef = useRef<Handlers>({});
+    // This runs before the effects of `View`, which may call a handler.
+    useInsertionEffect(() => {
+      latestPropsRef.current = props as Handlers;
+    });
+    const [getStableHandler] = useState(() =>
+      memoize(
+        (name: string) =>
+          (...eventArguments: unknown[]) =>
+            latestPropsRef.current[name]?.(...eventArguments),
+      ),
+    );
+    const stableHandlers = Object.entries(props)
+      .filter(([name, value]) => HANDLER_NAME.test(name) && value)
+      .map(([name]) => [name, getStableHandler(name)]);
+
+    return <MemoizedView {...props} {...Object.fromEntries(stableHandlers)} />;
+  };
+}
