@@ -1,4 +1,16 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
+const PRESET = 'module:@react-native/babel-preset';
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [PRESET],
   plugins: ['react-native-worklets/plugin'],
+  env: {
+    production: {
+      // Without the runtime's version, Babel copies its newer helpers into each module.
+      presets: [[PRESET, { enableBabelRuntime: runtimeVersion }]],
+      // These shorten the code that Babel adds to each module and class.
+      assumptions: { enumerableModuleMeta: true, noClassCalls: true },
+    },
+  },
 };
