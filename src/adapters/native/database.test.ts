@@ -1,5 +1,6 @@
 import { mkdir } from 'react-native-fs';
 import { NitroSQLite, open } from 'react-native-nitro-sqlite';
+import { executeWasmStatement } from '../../../test/fakes/sqliteDriver';
 import { createNativeDatabase } from './database';
 
 jest.mock('react-native-fs', () => ({ LibraryDirectoryPath: '/Library', mkdir: jest.fn() }));
@@ -17,7 +18,12 @@ function executeNative(_name, sql, parameters = []) {
   if (sql === failingSql) {
     throw new Error(`SQLITE_FULL: sql=${sql}`);
   }
-  return { results: connection.selectObjects(sql, parameters.length > 0 ? parameters : undefined) };
+  try {
+    return { results: executeWasmStatement(connection, sql, parameters) };
+  } catch (error) {
+    // sqlite-wasm lives outside Jest's sandbox, so the library would not recognize its error class.
+    throw new Error(error.message);
+  }
 }
 
 async function openDatabase() {
@@ -83,5 +89,18 @@ test('rolls back a transaction whose COMMIT fails', async () => {
     database.runTransaction(transaction => insertNumber(transaction, 1)),
   ).rejects.toThrow('SQLITE_FULL');
 
+  expect(await listNumbers(database)).toEqual([]);
+});
+
+test('reports a full disk after SQLite rolls back by itself', async () => {
+  const database = await openDatabase();
+  await database.execute('PRAGMA max_page_count = 1');
+
+  const write = database.runTransaction(async transaction => {
+    await insertNumber(transaction, 1);
+    await insertNumber(transaction, 'x'.repeat(10_000));
+  });
+
+  await expect(write).rejects.toThrow('SQLITE_FULL');
   expect(await listNumbers(database)).toEqual([]);
 });
