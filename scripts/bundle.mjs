@@ -1,4 +1,5 @@
 // Builds the release JavaScript bundle of each platform and compiles it with the Hermes compiler.
+// Usage: npm run bundle -- [android|ios]
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { relative } from 'node:path';
@@ -24,7 +25,9 @@ function assertNoToolingSources(bundlePath) {
 
 mkdirSync('build', { recursive: true });
 
-for (const platform of ['android', 'ios']) {
+const requestedPlatforms = process.argv.slice(2);
+
+for (const platform of requestedPlatforms.length > 0 ? requestedPlatforms : ['android', 'ios']) {
   const bundlePath = `build/${platform}.jsbundle`;
   runCommand(process.execPath, [
     'node_modules/react-native/cli.js',
