@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -9,7 +9,7 @@ import type { BillDetails, ReminderInput } from '../../../types/reminder';
 import { useBillOptions } from '../hooks/useBillOptions';
 import { BillForm } from './BillForm';
 
-export function BillRow(): ReactElement {
+export const BillRow = memo(function BillRowView(): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { formatBillLinks } = useBillOptions();
@@ -37,4 +37,4 @@ export function BillRow(): ReactElement {
       </FormSheet>
     </>
   );
-}
+});

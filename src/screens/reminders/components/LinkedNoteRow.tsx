@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -11,7 +11,7 @@ import { useFindNoteQuery } from '../../../state/api/notesApi';
 import type { ReminderInput } from '../../../types/reminder';
 import { NotePicker } from './NotePicker';
 
-export function LinkedNoteRow(): ReactElement {
+export const LinkedNoteRow = memo(function LinkedNoteRowView(): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const { field } = useController<ReminderInput, 'noteId'>({ name: 'noteId' });
@@ -42,4 +42,4 @@ export function LinkedNoteRow(): ReactElement {
       </SheetFrame>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +14,7 @@ import { REPEATS, type ReminderInput } from '../../../types/reminder';
 import { formatRepeatHint } from '../reminderLabels';
 import { Hint } from './Hint';
 
-export function RepeatField(): ReactElement {
+export const RepeatField = memo(function RepeatFieldView(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const now = useCurrentTime(MINUTE_MS);
@@ -50,7 +50,7 @@ export function RepeatField(): ReactElement {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   options: { columnGap: spacing.xs },

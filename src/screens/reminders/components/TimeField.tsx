@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/AdaptersContext';
@@ -15,7 +15,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import type { ReminderInput } from '../../../types/reminder';
 
-export function TimeField(): ReactElement {
+export const TimeField = memo(function TimeFieldView(): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = useAdapters();
   const { formatRelativeDate, formatWeekdayDate, formatTime } = useFormatter();
@@ -66,4 +66,4 @@ export function TimeField(): ReactElement {
       )}
     </>
   );
-}
+});
