@@ -37,7 +37,7 @@ export const LinkedNoteRow = memo(function LinkedNoteRowView(): ReactElement {
         hasChevron
         onPress={sheet.open}
       />
-      <SheetFrame {...sheet.props} title={t('reminders.note.pick')} isDraggable>
+      <SheetFrame {...sheet.props} title={t('reminders.note.pick')}>
         <NotePicker selectedId={note?.id ?? null} onSelect={handleSelect} />
       </SheetFrame>
     </>
