@@ -21,7 +21,7 @@ const COLUMNS = `id, title, fireAt, utcOffsetMinutes, repeat, state, isAwaitingP
   noteId, notificationId, billAmount, billCategoryId, billWalletId, billStartDate, billCarriedDates,
   (SELECT json_group_array(dueDate) FROM (
      SELECT billDueDate AS dueDate FROM transactions WHERE billReminderId = reminders.id
-     UNION SELECT dueDate FROM billSkips WHERE reminderId = reminders.id
+     UNION ALL SELECT dueDate FROM billSkips WHERE reminderId = reminders.id
    )) AS settledDates`;
 
 /** Parameter 1 is the current time. */
