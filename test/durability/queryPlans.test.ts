@@ -1,4 +1,3 @@
-import { listSettlements } from '../../src/database/repositories/bills';
 import { listCategoriesByUsage } from '../../src/database/repositories/categoryUsage';
 import {
   getDayTotals,
@@ -6,7 +5,7 @@ import {
   listTransactionPage,
 } from '../../src/database/repositories/history';
 import { listDeletedNotePage, listNotePage } from '../../src/database/repositories/notes';
-import { listPastReminders } from '../../src/database/repositories/reminders';
+import { listBillReminders, listPastReminders } from '../../src/database/repositories/reminders';
 import { listSplitPage } from '../../src/database/repositories/splits';
 import { findTransferFee } from '../../src/database/repositories/transactions';
 import { listWalletBalances } from '../../src/database/repositories/wallets';
@@ -68,7 +67,7 @@ test.each([
 test.each([
   ['day totals', 'transactionsByTime', () => getDayTotals(database, FILTER, { start: 0, end: 1 })],
   ['category usage', 'transactionsByPeriod', () => listCategoriesByUsage(database, 0)],
-  ['bill payments', 'transactionsByBill', () => listSettlements(database)],
+  ['bill payments', 'transactionsByBill', () => listBillReminders(database)],
   ['the fee of a transfer', 'transactionsByTransfer', () => findTransferFee(database, 'a')],
 ])('finds %s by a search of %s', async (_name, indexName, read) => {
   const steps = await listTransactionSteps(read);
