@@ -22,5 +22,5 @@ export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenPro
 
 /** Screens by route name. Each is a getter, so that Metro evaluates its module on first use. */
 export type ScreenRegistry<ParamList> = {
-  [Name in keyof ParamList & keyof RootParamList]?: () => ComponentType<ScreenProps<Name>>;
+  [Name in keyof ParamList & keyof RootParamList]: () => ComponentType<ScreenProps<Name>>;
 };
