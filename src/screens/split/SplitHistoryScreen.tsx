@@ -32,7 +32,7 @@ export function SplitHistoryScreen({ navigation }: ScreenProps<'SplitHistory'>):
             badgeIcon="receipt"
             title={t('split.history.emptyTitle')}
             message={t('split.history.emptyMessage')}
-            action={{ label: t('split.history.emptyAction'), onPress: navigation.goBack }}
+            action={{ label: t('tools.splitBill'), onPress: navigation.goBack }}
           />
         </ScrollContent>
       )}

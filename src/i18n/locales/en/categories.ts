@@ -15,7 +15,7 @@ export const categories = {
   deleteTitle: 'Delete “{{name}}”?',
   transactionsMove_one: '{{count}} transaction moves to “{{replacement}}”.',
   transactionsMove_other: '{{count}} transactions move to “{{replacement}}”.',
-  referencesMove: 'Its bills and saved shops move to “{{replacement}}”.',
+  referencesMove: 'Its bills and QRIS merchants move to “{{replacement}}”.',
   budgetsRemoved: 'Its budgets are removed.',
   irreversible: 'This can’t be undone.',
   icon: 'Icon',

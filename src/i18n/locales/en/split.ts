@@ -84,6 +84,5 @@ export const split = {
     title: 'Split history',
     emptyTitle: 'No saved splits',
     emptyMessage: 'Save a split to keep track of who has paid.',
-    emptyAction: 'Split a bill',
   },
 };

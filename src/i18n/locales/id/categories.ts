@@ -17,9 +17,9 @@ export const categories: typeof en.categories = {
   deleteTitle: 'Hapus “{{name}}”?',
   transactionsMove_one: '{{count}} transaksi pindah ke “{{replacement}}”.',
   transactionsMove_other: '{{count}} transaksi pindah ke “{{replacement}}”.',
-  referencesMove: 'Tagihan dan toko tersimpannya pindah ke “{{replacement}}”.',
+  referencesMove: 'Tagihan dan merchant QRIS-nya pindah ke “{{replacement}}”.',
   budgetsRemoved: 'Anggarannya ikut dihapus.',
-  irreversible: 'Ini tidak bisa diurungkan.',
+  irreversible: 'Ini tidak bisa dibatalkan.',
   icon: 'Ikon',
   icons: {
     pricetag: 'Label',

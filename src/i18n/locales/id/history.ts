@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const history: typeof en.history = {
   title: 'Transaksi',
-  search: 'Cari catatan, kategori, nominal',
+  search: 'Cari catatan, kategori, jumlah',
   export: 'Ekspor transaksi ini',
   entries: 'Transaksi',
   filters: { range: 'Periode', type: 'Jenis', walletId: 'Dompet', categoryId: 'Kategori' },
@@ -13,6 +13,6 @@ export const history: typeof en.history = {
   lastDay: 'Sampai {{date}}',
   applyDateRange: 'Tampilkan periode ini',
   noResultsTitle: 'Tidak ada yang cocok',
-  noResultsMessage: 'Coba kata atau nominal lain, atau hapus salah satu filter.',
+  noResultsMessage: 'Coba kata atau jumlah lain, atau hapus salah satu filter.',
   clearFilters: 'Lihat semua transaksi',
 };

@@ -8,7 +8,7 @@ export const notes: typeof en.notes = {
   reminder: 'Pengingat: {{schedule}}',
   emptyTitle: 'Belum ada catatan',
   emptyMessage: 'Ide, daftar belanja, dan rencana tersimpan di sini, di HP kamu.',
-  noResultsTitle: 'Catatan tidak ditemukan',
+  noResultsTitle: 'Tidak ada catatan yang cocok',
   noResultsMessage: 'Periksa ejaannya, atau kurangi kata yang dicari.',
   showAll: 'Lihat semua catatan',
 

@@ -68,7 +68,7 @@ export const scanner: typeof en.scanner = {
     clear: 'Hapus riwayat',
     clearTitle: 'Hapus riwayat pindaian?',
     clearMessage:
-      'Semua pindaian dihapus permanen. Catatan dan pengeluaran yang sudah kamu simpan tetap ada.',
+      'Semua pindaian dihapus selamanya. Catatan dan pengeluaran yang sudah kamu simpan tetap ada.',
     clearConfirm: 'Hapus semua pindaian',
   },
 };

@@ -1,7 +1,7 @@
 import type * as en from '../en';
 
 export const split: typeof en.split = {
-  title: 'Bagi Tagihan',
+  title: 'Patungan',
   untitled: 'Patungan',
   modes: { equal: 'Bagi rata', item: 'Per item' },
   me: 'Aku',
@@ -25,7 +25,7 @@ export const split: typeof en.split = {
   people: {
     title: 'Siapa yang ikut?',
     hint: 'Sampai {{maximum}} orang. Nama boleh dikosongkan.',
-    limit: 'Satu tagihan paling banyak untuk {{maximum}} orang',
+    limit: 'Satu patungan paling banyak untuk {{maximum}} orang',
     add: 'Tambah orang',
     addShort: 'Tambah',
     edit: 'Ubah {{name}}',
@@ -35,7 +35,7 @@ export const split: typeof en.split = {
     removeLast: 'Hapus orang terakhir',
   },
   items: {
-    title: 'Item di tagihan',
+    title: 'Item di struk',
     hint: 'Salin tiap baris dari struk, lalu pilih siapa yang pesan.',
     add: 'Tambah item',
     next: 'Lanjut',
@@ -51,7 +51,7 @@ export const split: typeof en.split = {
   itemsErrors: {
     empty: 'Tambahkan item dulu',
     unassigned: 'Pilih minimal satu orang untuk tiap item',
-    tooMany: 'Satu tagihan paling banyak {{maxCount}} item',
+    tooMany: 'Satu patungan paling banyak {{maxCount}} item',
     tooLarge: 'Jumlah semua item paling banyak {{maxAmount}}',
   },
   titlePrompt: 'Patungan untuk apa?',
@@ -68,7 +68,7 @@ export const split: typeof en.split = {
   saveExpense: 'Catat bagianku sebagai pengeluaran',
   expenseSaved: 'Bagianku sudah dicatat sebagai pengeluaran',
   expenseMismatch: 'Tercatat {{expenseAmount}}, padahal bagianku {{shareAmount}}',
-  bill: 'Rincian tagihan',
+  bill: 'Rincian biaya',
   payments: 'Centang yang sudah bayar',
   paidBy: 'Sudah bayar: {{name}}',
   paid: 'Lunas',
@@ -86,6 +86,5 @@ export const split: typeof en.split = {
     title: 'Riwayat patungan',
     emptyTitle: 'Belum ada patungan',
     emptyMessage: 'Simpan patungan supaya kamu tahu siapa yang sudah bayar.',
-    emptyAction: 'Bagi tagihan',
   },
 };

@@ -3,7 +3,7 @@ import type * as en from '../en';
 export const tools: typeof en.tools = {
   tiles: {
     Discount: { title: 'Diskon & Pajak', description: 'Harga akhir setelah promo' },
-    Split: { title: 'Bagi Tagihan', description: 'Sama rata, atau sesuai pesanan' },
+    Split: { title: 'Patungan', description: 'Bagi rata, atau sesuai pesanan' },
     Converter: { title: 'Konversi Satuan', description: 'Panjang, berat, suhu, volume' },
     Scanner: { title: 'Pemindai', description: 'Kode QR dan barcode' },
   },

@@ -2,8 +2,8 @@ import type * as en from '../en';
 
 export const wallet: typeof en.wallet = {
   totalBalance: 'Total saldo',
-  hideAmounts: 'Sembunyikan nominal',
-  showAmounts: 'Tampilkan nominal',
+  hideAmounts: 'Sembunyikan jumlah',
+  showAmounts: 'Tampilkan jumlah',
   search: 'Cari transaksi',
   net: 'Selisih',
   statistics: 'Statistik',
