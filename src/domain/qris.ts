@@ -2,7 +2,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Big from 'big.js';
 import type { QrisPayload } from '../types/scan';
 import { parseDecimalText } from './decimalText';
-import { MAX_AMOUNT, roundMinorUnits, toMinorUnits } from './money';
+import { MAX_AMOUNT, roundMinorUnits, toCurrencyCode, toMinorUnits } from './money';
 import type { MoneyFormat } from './numberFormat';
 import { toNameKey } from './text';
 
@@ -112,6 +112,6 @@ export function getExpenseAmount(
   { amount }: QrisPayload,
   { currencySymbol, decimals }: MoneyFormat,
 ): number | undefined {
-  const isRupiah = /^(rp|idr)/i.test(currencySymbol);
+  const isRupiah = toCurrencyCode(currencySymbol) === 'IDR';
   return amount !== null && isRupiah ? roundMinorUnits(amount, decimals) : undefined;
 }

@@ -1,5 +1,6 @@
 import type { Adapters } from '../adapters/Adapters';
 import type { SqlExecutor } from '../adapters/database';
+import { FALLBACK_STARTER_KEYS } from '../database/repositories/fallbackCategories';
 import { ensureStarterCategory } from '../database/repositories/starterCategories';
 import { insertTransactions } from '../database/repositories/transactions';
 import {
@@ -86,10 +87,7 @@ export function correctBalance(
       return 'tooLarge';
     }
     const type = difference > 0 ? 'income' : 'expense';
-    const categoryId = await ensureStarterCategory(
-      transaction,
-      type === 'income' ? 'otherIncome' : 'otherExpense',
-    );
+    const categoryId = await ensureStarterCategory(transaction, FALLBACK_STARTER_KEYS[type]);
     await insertTransactions(transaction, [
       buildTransaction({ type, amount, walletId, categoryId, note }, clock.getCurrentTime()),
     ]);

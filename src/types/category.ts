@@ -1,6 +1,7 @@
 import type { IconName } from './icon';
 
-export type CategoryKind = 'income' | 'expense';
+export const CATEGORY_KINDS = ['expense', 'income'] as const;
+export type CategoryKind = (typeof CATEGORY_KINDS)[number];
 
 export interface Category {
   id: string;

@@ -2,7 +2,7 @@ import type { SqlExecutor } from '../../adapters/database';
 import { STARTER_CATEGORIES, type StarterKey } from '../../domain/starterCategories';
 import type { CategoryKind } from '../../types/category';
 
-/** The starter categories of imported rows that name none. */
+/** The starter categories of balance corrections, and of imported rows that name none. */
 export const FALLBACK_STARTER_KEYS: Record<CategoryKind, StarterKey> = {
   income: 'otherIncome',
   expense: 'otherExpense',

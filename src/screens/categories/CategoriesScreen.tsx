@@ -11,12 +11,10 @@ import { Button } from '../../components/ui/Button';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useListCategoriesQuery } from '../../state/api/categoriesApi';
-import type { Category, CategoryKind } from '../../types/category';
+import { CATEGORY_KINDS, type Category, type CategoryKind } from '../../types/category';
 import { CategoryDeletionPrompts } from './components/CategoryDeletionPrompts';
 import { CategorySheet } from './components/CategorySheet';
 import { useCategoryDeletion } from './hooks/useCategoryDeletion';
-
-const KINDS: CategoryKind[] = ['expense', 'income'];
 
 export function CategoriesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +35,10 @@ export function CategoriesScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('categories.title')}>
         <SegmentedControl
-          options={KINDS.map(value => ({ value, label: t(`common.transactionTypes.${value}`) }))}
+          options={CATEGORY_KINDS.map(value => ({
+            value,
+            label: t(`common.transactionTypes.${value}`),
+          }))}
           value={kind}
           onChange={setKind}
         />

@@ -7,6 +7,7 @@ import type { AppDispatch } from '../../state/store';
 import type { ExpenseLink, Note, NoteContent } from '../../types/note';
 import { createEmitter } from '../../utils/createEmitter';
 import { createId } from '../../utils/createId';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import type { DeletionOutcome, NoteDraft, NoteDraftState, SaveStatus } from './NoteDraft';
 
 const AUTOSAVE_DELAY_MS = 800;
@@ -36,18 +37,12 @@ export function createNoteDraft(
   };
   let editCount = 0;
   let isCacheStale = false;
-  let queueTail: Promise<unknown> = Promise.resolve();
 
+  // One database task runs at a time, so that each starts from the result of the previous one.
+  const enqueueTask = createTaskQueue();
   const scheduleSave = debounce(() => enqueueTask(saveChanges), AUTOSAVE_DELAY_MS, {
     maxWait: AUTOSAVE_MAX_DELAY_MS,
   });
-
-  /** Runs one database task at a time, so that each starts from the result of the previous one. */
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task, task);
-    queueTail = result;
-    return result;
-  }
 
   function setState(changes: Partial<NoteDraftState>): void {
     state = { ...state, ...changes };

@@ -6,9 +6,8 @@ import { ColorGrid } from '../../../components/forms/ColorGrid';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { FormSheet, SheetForm } from '../../../components/modals/FormSheet';
+import { SheetActions } from '../../../components/modals/SheetActions';
 import type { OverlayProps } from '../../../components/modals/useOverlay';
-import { Button } from '../../../components/ui/Button';
-import { IconButton } from '../../../components/ui/IconButton';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Text } from '../../../components/ui/Text';
 import { MAX_CATEGORY_NAME_LENGTH } from '../../../domain/limits';
@@ -53,26 +52,21 @@ function CategoryFields({
     }
   });
 
+  function handleDelete(): void {
+    onClose();
+    onDelete?.(defaultValues);
+  }
+
   const footer = (
-    <View style={styles.actions}>
-      {category && onDelete && (
-        <IconButton
-          icon="trash-outline"
-          color="danger"
-          label={t('categories.delete')}
-          onPress={() => {
-            onClose();
-            onDelete(category);
-          }}
-        />
-      )}
-      <Button
-        label={t('categories.save')}
-        isLoading={form.formState.isSubmitting}
-        onPress={handleSave}
-        style={styles.fill}
-      />
-    </View>
+    <SheetActions
+      primary={{
+        label: t('categories.save'),
+        isLoading: form.formState.isSubmitting,
+        onPress: handleSave,
+      }}
+      deleteLabel={t('categories.delete')}
+      onDelete={category && onDelete && handleDelete}
+    />
   );
 
   return (
@@ -123,6 +117,5 @@ export function CategorySheet(props: CategorySheetProps): ReactElement {
 
 const styles = StyleSheet.create({
   nameRow: { flexDirection: 'row', gap: spacing.md },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
 });

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormAmountField } from '../../../components/forms/FormAmountField';
 import { FormSheet, SheetForm } from '../../../components/modals/FormSheet';
+import { SheetActions } from '../../../components/modals/SheetActions';
 import { showSuccessToast, showUndoToast } from '../../../components/modals/toasts';
 import type { OverlayProps } from '../../../components/modals/useOverlay';
-import { Button } from '../../../components/ui/Button';
-import { IconButton } from '../../../components/ui/IconButton';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Text } from '../../../components/ui/Text';
 import { readValidAmount, toAmountInput } from '../../../domain/amountInput';
@@ -57,22 +56,15 @@ function BudgetForm({ budget, onClose }: Omit<BudgetSheetProps, 'isOpen'>): Reac
   }
 
   const footer = (
-    <View style={styles.row}>
-      {budget.limit !== null && (
-        <IconButton
-          icon="trash-outline"
-          color="danger"
-          label={t('budgets.remove')}
-          onPress={handleRemove}
-        />
-      )}
-      <Button
-        label={t('budgets.save')}
-        isLoading={form.formState.isSubmitting}
-        onPress={handleSave}
-        style={styles.fill}
-      />
-    </View>
+    <SheetActions
+      primary={{
+        label: t('budgets.save'),
+        isLoading: form.formState.isSubmitting,
+        onPress: handleSave,
+      }}
+      deleteLabel={t('budgets.remove')}
+      onDelete={budget.limit === null ? undefined : handleRemove}
+    />
   );
 
   return (

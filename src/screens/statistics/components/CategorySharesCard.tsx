@@ -7,14 +7,12 @@ import { Text } from '../../../components/ui/Text';
 import { addSharePercents } from '../../../domain/statistics';
 import type { MonthReport } from '../../../services/statistics';
 import { spacing } from '../../../theme';
-import type { CategoryKind } from '../../../types/category';
+import { CATEGORY_KINDS, type CategoryKind } from '../../../types/category';
 import type { TransactionFilter } from '../../../types/transaction';
 import { CategoryDoughnut } from './CategoryDoughnut';
 import { CategoryRanking } from './CategoryRanking';
 import { ChartCard } from './ChartCard';
 import { MonthComparison } from './MonthComparison';
-
-const KINDS: CategoryKind[] = ['expense', 'income'];
 
 interface CategorySharesCardProps {
   report: MonthReport;
@@ -33,7 +31,7 @@ export function CategorySharesCard({
 
   const kindChips = (
     <WrapRow role="radiogroup" style={styles.chips}>
-      {KINDS.map(value => (
+      {CATEGORY_KINDS.map(value => (
         <Chip
           key={value}
           role="radio"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../../adapters/AdaptersContext';
 import { FieldError } from '../../../components/forms/FieldError';
+import { MISSING_AMOUNT_TEXT } from '../../../components/lists/AmountLine';
 import { FittedAmount } from '../../../components/ui/FittedAmount';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
@@ -42,7 +43,7 @@ export function AmountDisplay({ initialAmount }: { initialAmount: number }): Rea
   const errorMessage = isTooLarge ? getErrorMessage(field.value) : fieldState.error?.message;
   const expressionText = formatExpression(field.value || '0', language);
   const result = evaluateExpression(field.value, decimals);
-  const resultText = result === null ? '—' : formatMoney(result);
+  const resultText = result === null ? MISSING_AMOUNT_TEXT : formatMoney(result);
   const amountText = isCalculation ? resultText : currencySymbol + expressionText;
 
   async function handlePaste(): Promise<void> {
