@@ -2,7 +2,7 @@ import { calculateChecksum } from '../src/domain/qris';
 
 type QrisFields = Record<string, string | undefined>;
 
-export function encodeFields(fields: QrisFields): string {
+function encodeFields(fields: QrisFields): string {
   return Object.entries(fields)
     .map(([tag, value]) =>
       value === undefined ? '' : tag + String(Array.from(value).length).padStart(2, '0') + value,

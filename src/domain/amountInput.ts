@@ -6,7 +6,7 @@ export type AmountError = 'required' | 'invalid' | 'negative' | 'zero' | 'tooLar
 
 export type AmountResult = { amount: number; error: null } | { amount: null; error: AmountError };
 
-export interface AmountRules {
+interface AmountRules {
   decimals: Decimals;
   /** Accepts zero, and reads blank text as zero. */
   isOptional?: boolean;

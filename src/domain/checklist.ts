@@ -12,7 +12,7 @@ export interface ItemCaret {
   index: number;
 }
 
-export interface ChecklistTotals {
+interface ChecklistTotals {
   total: number;
   expensedTotal: number;
   /** Sum and ids of the ticked, priced items that are not yet saved as an expense. */

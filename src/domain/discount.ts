@@ -4,7 +4,7 @@ import { roundMinorUnits } from './money';
 import { applyPercent } from './percent';
 
 /** Amounts are minor units, and percentages are from 0 to 100. */
-export interface DiscountInput {
+interface DiscountInput {
   price: number;
   discountPct: number;
   /** Applies to the price that `discountPct` leaves. */

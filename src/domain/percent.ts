@@ -1,9 +1,8 @@
 import Big from 'big.js';
 
-export type PercentError = 'invalid' | 'outOfRange';
+type PercentError = 'invalid' | 'outOfRange';
 
-export type PercentResult =
-  { percent: number; error: null } | { percent: null; error: PercentError };
+type PercentResult = { percent: number; error: null } | { percent: null; error: PercentError };
 
 const PERCENT_TEXT = /^([-−]?)(\d*)(?:[.,](\d*))?\s*%?$/;
 

@@ -12,7 +12,7 @@ export type SplitCharges = Record<
   number
 >;
 
-export interface SplitResult {
+interface SplitResult {
   total: number;
   shares: SplitShare[];
 }

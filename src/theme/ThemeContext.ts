@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { darkColors, lightColors, type ThemeColors } from './colors';
 
-export interface Theme {
+interface Theme {
   mode: 'light' | 'dark';
   colors: ThemeColors;
 }

@@ -1,19 +1,17 @@
-export const SCAN_FORMATS = [
-  'QR_CODE',
-  'AZTEC',
-  'DATA_MATRIX',
-  'PDF_417',
-  'EAN_13',
-  'EAN_8',
-  'UPC_A',
-  'UPC_E',
-  'CODE_128',
-  'CODE_93',
-  'CODE_39',
-  'CODABAR',
-  'ITF',
-] as const;
-export type ScanFormat = (typeof SCAN_FORMATS)[number];
+export type ScanFormat =
+  | 'QR_CODE'
+  | 'AZTEC'
+  | 'DATA_MATRIX'
+  | 'PDF_417'
+  | 'EAN_13'
+  | 'EAN_8'
+  | 'UPC_A'
+  | 'UPC_E'
+  | 'CODE_128'
+  | 'CODE_93'
+  | 'CODE_39'
+  | 'CODABAR'
+  | 'ITF';
 
 export interface ScannedCode {
   format: ScanFormat;

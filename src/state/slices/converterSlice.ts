@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { UnitCategory, UnitId, UnitPair } from '../../domain/units';
 
-export interface ConverterState {
+interface ConverterState {
   category: UnitCategory;
   unitPairs: Record<UnitCategory, UnitPair>;
 }

@@ -3,7 +3,7 @@ import type { TabName } from '../../types/navigation';
 import type { Appearance } from '../../types/settings';
 
 /** Display settings and UI state. Losing them is harmless, so redux-persist holds them. */
-export interface DisplayState {
+interface DisplayState {
   appearance: Appearance;
   areAmountsHidden: boolean;
   lastTab: TabName;
