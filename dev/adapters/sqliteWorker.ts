@@ -9,6 +9,9 @@ export type SqliteResponse = { requestId: number } & (
   { rows: unknown[] } | { errorMessage: string }
 );
 
+// SQLite warns that it cannot install its default OPFS driver, which the preview does not use.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
+
 const poolPromise = initializeSqlite().then(sqlite3 => sqlite3.installOpfsSAHPoolVfs({}));
 let connection: Database | undefined;
 
