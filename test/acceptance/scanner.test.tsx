@@ -13,7 +13,7 @@ test('check 9: a denied camera gets an explanation and a button that opens setti
   expect(camera.openSettingsCount).toBe(1);
 });
 
-test('check 10: a QR link gets a sheet with the open action and a history entry', async () => {
+test('check 10: a QR link gets a sheet with the open action', async () => {
   const adapters = await renderApp();
   await openScanner();
 
@@ -21,6 +21,12 @@ test('check 10: a QR link gets a sheet with the open action and a history entry'
 
   expect(screen.getByText('https://example.com/menu')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open link' })).toBeOnTheScreen();
+});
+
+test('check 10: a QR link gets a history entry', async () => {
+  const adapters = await renderApp();
+  await openScanner();
+  await scanCode(adapters, 'https://example.com/menu');
 
   await pressButton('Close');
   await pressButton('Scan history');
