@@ -13,8 +13,9 @@ let draft;
 
 beforeEach(async () => {
   adapters = await createSeededAdapters();
-  store = await createStore(adapters, () => {});
+  // This precedes the store: a fake `clearInterval` cannot stop a real interval of redux-persist.
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  store = await createStore(adapters, () => {});
 });
 
 async function openDraft({ id }) {
