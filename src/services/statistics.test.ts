@@ -1,5 +1,6 @@
 import { createExpense } from '../../test/budgets';
 import { createSeededAdapters, createTransaction, createWallet } from '../../test/factories';
+import { listPlanSteps } from '../../test/queryPlans';
 import { updateRow } from '../database/sql';
 import { toMinorUnits } from '../domain/money';
 import { getMonthReport } from './statistics';
@@ -105,23 +106,9 @@ test('sums a 25-hour day as one day', async () => {
 });
 
 test('reads transactions only through a range of the covering period index', async () => {
-  const statements = [];
-  const stopIntercepting = adapters.database.interceptStatements((sql, parameters) =>
-    statements.push({ sql, parameters }),
-  );
-  await getReport();
-  stopIntercepting();
+  const steps = await listPlanSteps(adapters.database, getReport);
 
-  const plans = await Promise.all(
-    statements.map(({ sql, parameters }) =>
-      adapters.database.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters),
-    ),
-  );
-
-  const steps = plans.flat().map(step => step.detail);
-  expect(new Set(steps.filter(step => step.includes('transactions')))).toEqual(
-    new Set([
-      'SEARCH transactions USING COVERING INDEX transactionsByPeriod (type=? AND localOccurredAt>? AND localOccurredAt<?)',
-    ]),
-  );
+  expect(steps.filter(step => step.includes('transactions'))).toEqual([
+    'SEARCH transactions USING COVERING INDEX transactionsByPeriod (type=? AND localOccurredAt>? AND localOccurredAt<?)',
+  ]);
 });

@@ -4,6 +4,7 @@ import {
   createWallet,
   getCategoryId,
 } from '../../../test/factories';
+import { listPlanSteps } from '../../../test/queryPlans';
 import { toMinorUnits } from '../../domain/money';
 import { getFilterTotals, getPeriodTotals, listTransactionPage } from './history';
 
@@ -99,12 +100,8 @@ describe.each([
   ['a category', { categoryId: 'category' }],
 ])('the query plan for %s', (_description, filter) => {
   async function explainQuery(runQuery) {
-    const listener = jest.fn();
-    adapters.database.interceptStatements(listener);
-    await runQuery(adapters.database);
-    const [sql, parameters] = listener.mock.lastCall;
-    const steps = await adapters.database.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters);
-    return steps.map(step => step.detail).join('\n');
+    const steps = await listPlanSteps(adapters.database, () => runQuery(adapters.database));
+    return steps.join('\n');
   }
 
   test('seeks to the cursor and needs no sort', async () => {

@@ -1,5 +1,5 @@
-import { memo, useRef, type ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useRef, type ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Keypad, type KeypadKey } from '../../../components/ui/Keypad';
@@ -13,18 +13,11 @@ const NUMBER_START_KEY = /^[\d.]$/;
 
 const createDigitKeys = (digits: string): KeypadKey[] => Array.from(digits, value => ({ value }));
 
-interface AmountKeypadProps {
-  /** A prop, because the form context would re-render every key when the form's state changes. */
-  form: UseFormReturn<TransactionDraft>;
-}
-
 /** The calculator keys. They give way to the system keyboard while a text field has the focus. */
-export const AmountKeypad = memo(function AmountKeypadView({
-  form,
-}: AmountKeypadProps): ReactElement | null {
+export function AmountKeypad(): ReactElement | null {
   const { t } = useTranslation();
   const { decimals, language } = useFormatter().moneyFormat;
-  const { clearErrors, getValues, setValue } = form;
+  const { clearErrors, getValues, setValue } = useFormContext<TransactionDraft>();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   // As on a calculator, a number typed first replaces the stored or prefilled amount.
   const replaceableExpressionRef = useRef<string | null>(getValues('expression'));
@@ -71,4 +64,4 @@ export const AmountKeypad = memo(function AmountKeypadView({
       onKeyLongPress={key => (key === BACKSPACE_KEY ? setExpression('') : handleKeyPress(key))}
     />
   );
-});
+}

@@ -101,7 +101,7 @@ export function TransactionEditor({
 
   const footer = (
     <>
-      <AmountKeypad form={form} />
+      <AmountKeypad />
       <View style={styles.actions}>
         {stored && (
           <>
