@@ -16,6 +16,15 @@ test('skips the render when only a handler changes', () => {
   expect(LinkView).not.toHaveBeenCalled();
 });
 
+test('skips the render for an equal style', () => {
+  const createStyle = () => [{ flex: 1 }];
+  screen.rerender(<Link label="Save" style={createStyle()} />);
+
+  screen.rerender(<Link label="Save" style={createStyle()} />);
+
+  expect(LinkView).toHaveBeenCalledTimes(1);
+});
+
 test('calls the latest handler', () => {
   const latestHandler = jest.fn();
   screen.rerender(<Link label="Save" onPress={latestHandler} />);

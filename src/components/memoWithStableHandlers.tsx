@@ -1,9 +1,19 @@
+import isEqual from 'lodash-es/isEqual';
 import memoize from 'lodash-es/memoize';
 import { memo, useInsertionEffect, useRef, useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 type Handlers = Record<string, ((...eventArguments: unknown[]) => unknown) | undefined>;
 
 const HANDLER_NAME = /^on[A-Z]/;
+
+/** Compares `style` by value, because callers build it as an inline array. */
+function arePropsEqual(
+  { style, ...props }: { style?: unknown },
+  { style: nextStyle, ...nextProps }: { style?: unknown },
+): boolean {
+  return shallowEqual(props, nextProps) && isEqual(style, nextStyle);
+}
 
 /**
  * Like `memo`, but a new function in an `on…` prop causes no render either: `View` receives a stable
@@ -12,7 +22,7 @@ const HANDLER_NAME = /^on[A-Z]/;
 export function memoWithStableHandlers<Props extends object>(
   View: (props: Props) => ReactElement,
 ): (props: Props) => ReactElement {
-  const MemoizedView = memo(View) as typeof View;
+  const MemoizedView = memo(View, arePropsEqual) as typeof View;
 
   return function StableHandlers(props: Props): ReactElement {
     const latestPropsRef = useRef<Handlers>({});

@@ -1,5 +1,5 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme, type ColorToken } from '../../theme';
 import type { IconName } from '../../types/icon';
 
@@ -12,7 +12,12 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding control carries the accessibility label. */
-export function Icon({ name, size = 20, color = 'textMuted', tint }: IconProps): ReactElement {
+export const Icon = memo(function IconView({
+  name,
+  size = 20,
+  color = 'textMuted',
+  tint,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={tint ?? colors[color]} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
   fonts,
@@ -19,7 +19,7 @@ export interface TextProps extends NativeTextProps {
   isNumeric?: boolean;
 }
 
-export function Text({
+export const Text = memo(function TextView({
   variant = 'body',
   color = 'text',
   weight,
@@ -41,7 +41,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   numeric: { fontVariant: ['tabular-nums'] },
