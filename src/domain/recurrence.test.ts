@@ -1,4 +1,6 @@
-import { getAnchor, getNextOccurrence, listOccurrences } from './recurrence';
+import fc from 'fast-check';
+import moment from 'moment';
+import { addPeriods, getAnchor, getNextOccurrence, listOccurrences } from './recurrence';
 
 const JAKARTA_OFFSET_MINUTES = 420;
 
@@ -83,5 +85,21 @@ test.each([
 
   expect(getAnchor({ fireAt, utcOffsetMinutes: JAKARTA_OFFSET_MINUTES, repeat })).toBe(
     Date.parse(expected),
+  );
+});
+
+test.each([
+  ['daily', 'days'],
+  ['weekly', 'weeks'],
+  ['monthly', 'months'],
+  ['yearly', 'years'],
+])('adds %s periods as moment adds %s', (period, unit) => {
+  const anchors = fc.integer({ min: 0, max: 1_000_000 }).map(hourIndex => hourIndex * 3_600_000);
+
+  fc.assert(
+    fc.property(anchors, fc.integer({ min: -200, max: 200 }), (anchor, count) => {
+      expect(addPeriods(anchor, period, count)).toBe(moment.utc(anchor).add(count, unit).valueOf());
+    }),
+    { seed: 1, numRuns: 2000 },
   );
 });

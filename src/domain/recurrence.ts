@@ -1,6 +1,7 @@
+import range from 'lodash-es/range';
 import moment from 'moment';
 import type { ReminderSchedule, Repeat } from '../types/reminder';
-import { toInstant, toLocalTimestamp } from './localTime';
+import { DAY_MS, toInstant, toLocalTimestamp } from './localTime';
 
 export type Period = Exclude<Repeat, 'none'>;
 
@@ -13,7 +14,15 @@ const PERIOD_UNITS = {
 
 /** A day that the resulting month lacks becomes its last day, so always add to the anchor. */
 export function addPeriods(localAnchor: number, period: Period, periodCount: number): number {
-  return moment.utc(localAnchor).add(periodCount, PERIOD_UNITS[period]).valueOf();
+  // Each refresh of the Wallet tab calls this for every date of every bill, where moment is too slow.
+  if (period === 'daily' || period === 'weekly') {
+    return localAnchor + periodCount * (period === 'weekly' ? 7 : 1) * DAY_MS;
+  }
+  const date = new Date(localAnchor);
+  const anchorDay = date.getUTCDate();
+  date.setUTCMonth(date.getUTCMonth() + periodCount * (period === 'yearly' ? 12 : 1));
+  // After an overflow into the next month, day 0 is the last day of the intended one.
+  return date.getUTCDate() === anchorDay ? date.getTime() : date.setUTCDate(0);
 }
 
 /** Returns the signed, fractional number of periods from `localAnchor` to `localTimestamp`. */
@@ -21,22 +30,24 @@ export function countPeriods(localAnchor: number, period: Period, localTimestamp
   return moment.utc(localTimestamp).diff(moment.utc(localAnchor), PERIOD_UNITS[period], true);
 }
 
-/** Returns the first occurrence after `now`. A repeat keeps the local time of `fireAt`. */
-export function getNextOccurrence(fireAt: number, repeat: Repeat, now: number): number | null {
-  if (fireAt > now) {
-    return fireAt;
-  }
+/** A repeat keeps the local time of `fireAt`. */
+function listNextTimes(fireAt: number, repeat: Repeat, now: number, maxCount: number): number[] {
   if (repeat === 'none') {
-    return null;
+    return fireAt > now ? [fireAt].slice(0, maxCount) : [];
   }
   const localAnchor = toLocalTimestamp(fireAt);
   const getOccurrence = (index: number): number =>
-    toInstant(addPeriods(localAnchor, repeat, index));
-  let index = Math.floor(countPeriods(localAnchor, repeat, toLocalTimestamp(now)));
+    index === 0 ? fireAt : toInstant(addPeriods(localAnchor, repeat, index));
+  let index = Math.max(0, Math.floor(countPeriods(localAnchor, repeat, toLocalTimestamp(now))));
   while (getOccurrence(index) <= now) {
     index += 1;
   }
-  return getOccurrence(index);
+  return range(index, index + maxCount, 1).map(getOccurrence);
+}
+
+/** Returns the first occurrence after `now`. */
+export function getNextOccurrence(fireAt: number, repeat: Repeat, now: number): number | null {
+  return listNextTimes(fireAt, repeat, now, 1)[0] ?? null;
 }
 
 /** Returns the anchor in the current zone: the same instant if one-time, else the same local time. */
@@ -50,11 +61,7 @@ export function listOccurrences(
   now: number,
   maxCount: number,
 ): number[] {
-  const occurrence =
-    maxCount > 0 ? getNextOccurrence(getAnchor(schedule), schedule.repeat, now) : null;
-  return occurrence === null
-    ? []
-    : [occurrence, ...listOccurrences(schedule, occurrence, maxCount - 1)];
+  return listNextTimes(getAnchor(schedule), schedule.repeat, now, maxCount);
 }
 
 export function isElapsed(
