@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md + 2,
     borderRadius: radii.field,
   },
-  input: { flex: 1, minHeight: sizes.touchTarget, fontSize: 15 },
+  input: { flex: 1, minHeight: sizes.touchTarget, fontSize: 14 },
 });

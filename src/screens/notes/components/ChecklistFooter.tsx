@@ -9,8 +9,12 @@ import { Text } from '../../../components/ui/Text';
 import { calculateChecklistTotals } from '../../../domain/checklist';
 import { getExpenseNote } from '../../../domain/notes';
 import { useFormatter } from '../../../i18n/FormatterContext';
+import { spacing } from '../../../theme';
 import { useDraftSelector } from '../hooks/useNoteDraft';
 import type { NoteDraft } from '../NoteDraft';
+
+/** Width of one caption digit. A total too long for the shared line moves the button below it. */
+const DIGIT_WIDTH = 8;
 
 export function ChecklistFooter({ draft }: { draft: NoteDraft }): ReactElement {
   const { t } = useTranslation();
@@ -18,6 +22,7 @@ export function ChecklistFooter({ draft }: { draft: NoteDraft }): ReactElement {
   const navigation = useNavigation();
   const items = useDraftSelector(draft, state => state.content.items);
   const { total, expensedTotal, pendingTotal } = calculateChecklistTotals(items);
+  const totalText = formatMoney(total);
 
   async function handleSaveAsExpense(): Promise<void> {
     // Saving the expense links the stored items, so the ticks are stored first.
@@ -40,9 +45,9 @@ export function ChecklistFooter({ draft }: { draft: NoteDraft }): ReactElement {
 
   return (
     <WrapRow>
-      <View accessible style={styles.totals}>
+      <View accessible style={[styles.totals, { minWidth: totalText.length * DIGIT_WIDTH }]}>
         <Text variant="caption" color="textSubtle">
-          {t('notes.tickedOfTotal', { total: formatMoney(total) })}
+          {t('notes.tickedOfTotal', { total: totalText })}
         </Text>
         <FittedAmount variant="headline">{formatMoney(pendingTotal)}</FittedAmount>
         {expensedTotal > 0 && (
@@ -64,5 +69,5 @@ export function ChecklistFooter({ draft }: { draft: NoteDraft }): ReactElement {
 const styles = StyleSheet.create({
   // The totals take the spare width of a shared line, and the button fills a line of its own.
   totals: { flexGrow: 100, flexBasis: 116 },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });
