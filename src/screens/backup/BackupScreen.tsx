@@ -83,7 +83,7 @@ export function BackupScreen(): ReactElement {
         <ProgressState
           icon="archive-outline"
           title={t('backup.progress')}
-          message={t('backup.keepOpen')}
+          message={t('common.keepOpen')}
           percent={percent}
         />
       )}

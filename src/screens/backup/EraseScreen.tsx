@@ -89,7 +89,7 @@ export function EraseScreen({ navigation }: ScreenProps<'Erase'>): ReactElement 
         <ProgressState
           icon="trash-outline"
           title={t('backup.erase.progress')}
-          message={t('backup.keepOpen')}
+          message={t('common.keepOpen')}
           percent={percent}
         />
       )}

@@ -29,7 +29,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         <ProgressState
           icon={isRestoring ? 'refresh' : 'document-text-outline'}
           title={t(isRestoring ? 'backup.restore.progress' : 'backup.restore.reading')}
-          message={t('backup.keepOpen')}
+          message={t('common.keepOpen')}
           percent={percent}
         />
       );

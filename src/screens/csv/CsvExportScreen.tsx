@@ -47,7 +47,7 @@ export function CsvExportScreen({ route }: ScreenProps<'CsvExport'>): ReactEleme
         <ProgressState
           icon="share"
           title={t('csv.export.progress')}
-          message={t('csv.keepOpen')}
+          message={t('common.keepOpen')}
           percent={percent}
         />
       );

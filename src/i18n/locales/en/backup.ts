@@ -12,7 +12,6 @@ export const backup = {
   contents: 'What goes in the file',
   otherRecords: 'Plus your categories, budgets and settings.',
   progress: 'Making your backup',
-  keepOpen: 'Keep Bekal open until this finishes.',
   saved: 'Backup saved',
   shared: 'Backup shared. Check that it arrived.',
   error: 'Couldn’t make the backup. Check your phone’s storage and try again.',

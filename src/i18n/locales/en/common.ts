@@ -19,6 +19,7 @@ export const common = {
   saveAsExpense: 'Save as expense',
   clearSearch: 'Clear search',
   loading: 'Loading',
+  keepOpen: 'Keep Bekal open until this finishes.',
   yesterday: 'Yesterday',
   today: 'Today',
   tomorrow: 'Tomorrow',

@@ -1,7 +1,6 @@
 export const csv = {
   transactionCount_one: '{{countText}} transaction',
   transactionCount_other: '{{countText}} transactions',
-  keepOpen: 'Keep Bekal open until this finishes.',
   export: {
     title: 'Export transactions',
     everything: 'Everything you have recorded',
@@ -21,7 +20,6 @@ export const csv = {
     emptyTitle: 'Nothing to export',
     emptyMessage: 'Record an income or an expense first, then export it here.',
     noMatchMessage: 'No transaction matches your filter.',
-    addTransaction: 'Add transaction',
     changeFilter: 'Change filter',
   },
   import: {

@@ -15,7 +15,6 @@ export const backup: typeof en.backup = {
   contents: 'Yang dicadangkan',
   otherRecords: 'Termasuk kategori, anggaran, dan pengaturanmu.',
   progress: 'Membuat cadangan',
-  keepOpen: 'Biarkan Bekal terbuka sampai selesai.',
   saved: 'Cadangan tersimpan',
   shared: 'Cadangan dibagikan. Pastikan sudah sampai.',
   error: 'Cadangan gagal dibuat. Periksa ruang penyimpanan HP, lalu coba lagi.',

@@ -21,6 +21,7 @@ export const common: typeof en.common = {
   saveAsExpense: 'Catat pengeluaran',
   clearSearch: 'Hapus pencarian',
   loading: 'Memuat',
+  keepOpen: 'Biarkan Bekal terbuka sampai selesai.',
   yesterday: 'Kemarin',
   today: 'Hari ini',
   tomorrow: 'Besok',

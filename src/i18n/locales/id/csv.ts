@@ -3,7 +3,6 @@ import type * as en from '../en';
 export const csv: typeof en.csv = {
   transactionCount_one: '{{countText}} transaksi',
   transactionCount_other: '{{countText}} transaksi',
-  keepOpen: 'Biarkan Bekal terbuka sampai selesai.',
   export: {
     title: 'Ekspor transaksi',
     everything: 'Semua yang sudah kamu catat',
@@ -23,7 +22,6 @@ export const csv: typeof en.csv = {
     emptyTitle: 'Belum ada yang bisa diekspor',
     emptyMessage: 'Catat pemasukan atau pengeluaran dulu, lalu ekspor di sini.',
     noMatchMessage: 'Tidak ada transaksi yang sesuai filtermu.',
-    addTransaction: 'Tambah transaksi',
     changeFilter: 'Ubah filter',
   },
   import: {

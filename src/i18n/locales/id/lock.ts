@@ -13,5 +13,5 @@ export const lock: typeof en.lock = {
   failed: 'Gagal memastikan ini kamu. Coba lagi.',
   screenLockRequired: 'Pasang kunci layar dulu di pengaturan HP.',
   screenLockRemoved:
-    'HP-mu tidak lagi memakai kunci layar, jadi Bekal tidak bisa memastikan ini kamu. Pasang kunci layar di pengaturan HP agar Bekal terlindungi lagi.',
+    'HP kamu tidak lagi memakai kunci layar, jadi Bekal tidak bisa memastikan ini kamu. Pasang kunci layar di pengaturan HP agar Bekal terlindungi lagi.',
 };

@@ -114,6 +114,6 @@ export const reminders: typeof en.reminders = {
       permissionDenied: 'Izinkan notifikasi dulu.',
       schedulingFailed: 'Notifikasi uji gagal dikirim. Coba lagi.',
     },
-    privacyHint: 'Selama kunci aplikasi aktif, notifikasi tidak menampilkan judul atau nominal.',
+    privacyHint: 'Selama kunci aplikasi aktif, notifikasi tidak menampilkan judul atau jumlah.',
   },
 };

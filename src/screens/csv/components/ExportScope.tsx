@@ -64,7 +64,7 @@ export function ExportEmptyState({ filter }: { filter: TransactionFilter }): Rea
     : {
         message: t('csv.export.emptyMessage'),
         action: {
-          label: t('csv.export.addTransaction'),
+          label: t('app.primaryActions.Wallet'),
           onPress: () => navigation.navigate('TransactionEditor'),
         },
       };

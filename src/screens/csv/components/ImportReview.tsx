@@ -83,7 +83,7 @@ export function ImportReview({
       <ProgressState
         icon="download"
         title={t('csv.import.progress')}
-        message={t('csv.keepOpen')}
+        message={t('common.keepOpen')}
         percent={importTask.percent}
       />
     );
