@@ -1,4 +1,4 @@
-import type { Transaction } from '../types/transaction';
+import type { Transaction, TransactionFilter } from '../types/transaction';
 import { createId } from '../utils/createId';
 import { getUtcOffsetMinutes } from './localTime';
 
@@ -23,4 +23,8 @@ export function buildTransaction(
     billDueDate: null,
     ...fields,
   };
+}
+
+export function isFiltered(filter: TransactionFilter): boolean {
+  return Object.values(filter).some(Boolean);
 }

@@ -1,4 +1,4 @@
-type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs each task once the earlier ones settle. Awaiting a nested call deadlocks. */
 export function createTaskQueue(): TaskQueue {

@@ -1,4 +1,5 @@
 import uniqBy from 'lodash-es/uniqBy';
+import { CATEGORY_KINDS } from '../../types/category';
 import type { CategoryIdentity, CsvTransaction, ImportPlan } from '../../types/csv';
 import type { LocalRange } from '../../types/transaction';
 import { getDayRange } from '../localTime';
@@ -69,7 +70,7 @@ export function summarizeImport(
       transactions.flatMap(({ walletName, toWalletName }) => [walletName, toWalletName]),
       storedWallets,
     ),
-    newCategories: (['expense', 'income'] as const).flatMap(kind =>
+    newCategories: CATEGORY_KINDS.flatMap(kind =>
       listNewNames(
         transactions.filter(({ type }) => type === kind).map(({ categoryName }) => categoryName),
         storedCategories.filter(category => category.kind === kind),

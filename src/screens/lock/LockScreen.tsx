@@ -1,24 +1,16 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useAdapters } from '../../adapters/AdaptersContext';
 import { FieldError } from '../../components/forms/FieldError';
 import { Button } from '../../components/ui/Button';
 import { useAuthenticate } from '../../hooks/useAuthenticate';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { LockCover } from './components/LockCover';
 
 export function LockScreen({ onNoScreenLock }: { onNoScreenLock(): void }): ReactElement {
   const { t } = useTranslation();
-  const { lifecycle } = useAdapters();
   const authenticate = useAuthenticate();
-  const isActive = useSyncExternalStore(lifecycle.subscribe, lifecycle.getState) === 'active';
+  const isForeground = useIsForeground();
   const hasPromptedRef = useRef(false);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -40,10 +32,10 @@ export function LockScreen({ onNoScreenLock }: { onNoScreenLock(): void }): Reac
   });
 
   useEffect(() => {
-    if (isActive) {
+    if (isForeground) {
       promptOnce();
     }
-  }, [isActive]);
+  }, [isForeground]);
 
   return (
     <LockCover

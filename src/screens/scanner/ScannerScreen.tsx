@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore, type ReactElement } from 'react';
-import { useAdapters } from '../../adapters/AdaptersContext';
+import type { ReactElement } from 'react';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import { useListRecentScansQuery } from '../../state/api/scansApi';
 import { CameraUnavailable } from './components/CameraUnavailable';
@@ -13,11 +13,10 @@ import { useCodeDetection } from './hooks/useCodeDetection';
 import { useScanSelection } from './hooks/useScanSelection';
 
 export function ScannerScreen(): ReactElement {
-  const { lifecycle } = useAdapters();
   const { status, hasTorch, retryAccess, reportError } = useCameraAccess();
   const { selectedScan, selectScan, sheetProps } = useScanSelection();
   const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(lifecycle.subscribe, lifecycle.getState) === 'active';
+  const isForeground = useIsForeground();
   const isLocked = useIsLocked();
   const isCameraActive = isFocused && isForeground && !isLocked && !sheetProps.isOpen;
   const handleDetect = useCodeDetection(isCameraActive, selectScan);

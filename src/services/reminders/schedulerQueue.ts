@@ -1,15 +1,15 @@
-import noop from 'lodash-es/noop';
 import type { Adapters } from '../../adapters/Adapters';
 import type { NotificationScheduler } from '../../adapters/notifications';
+import { createTaskQueue, type TaskQueue } from '../../utils/createTaskQueue';
 
-const queueTails = new WeakMap<NotificationScheduler, Promise<unknown>>();
+const queues = new WeakMap<NotificationScheduler, TaskQueue>();
 
 /** Runs `task` after every earlier task of the same scheduler. Awaiting a nested call deadlocks. */
 export function enqueueSchedulerTask<Result>(
   { notifications }: Adapters,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  const result = (queueTails.get(notifications) ?? Promise.resolve()).then(task);
-  queueTails.set(notifications, result.catch(noop));
-  return result;
+  const enqueueTask = queues.get(notifications) ?? createTaskQueue();
+  queues.set(notifications, enqueueTask);
+  return enqueueTask(task);
 }

@@ -7,14 +7,11 @@ import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Text } from '../../../components/ui/Text';
+import { isFiltered } from '../../../domain/transactions';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import type { TransactionFilter } from '../../../types/transaction';
 import { useFilterOptions } from '../../history/hooks/useFilterOptions';
 import { CountHeading } from './CountHeading';
-
-function isFiltered(filter: TransactionFilter): boolean {
-  return Object.values(filter).some(Boolean);
-}
 
 function FilterBadges({ filter }: { filter: TransactionFilter }): ReactElement {
   const { formatRange } = useFormatter();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Option } from '../../../components/modals/OptionSheet';
 import { parseDateTime } from '../../../domain/csv/dates';
 import { useFormatter } from '../../../i18n/FormatterContext';
-import type { CategoryKind } from '../../../types/category';
+import { CATEGORY_KINDS, type CategoryKind } from '../../../types/category';
 import { DATE_ORDERS, type DateOrder, type FileConventions } from '../../../types/csv';
 import { FIELD_ICONS } from '../fieldIcons';
 
@@ -32,7 +32,7 @@ export function useConventionOptions({ dateOrder }: FileConventions): Convention
       const value = String(new Date(today).getUTCFullYear() - index);
       return { ...FIELD_ICONS.date, value, title: value };
     }),
-    positiveTypeOptions: (['expense', 'income'] as const).map(value => ({
+    positiveTypeOptions: CATEGORY_KINDS.map(value => ({
       ...FIELD_ICONS[value],
       value,
       title: t(`common.transactionTypes.${value}`),

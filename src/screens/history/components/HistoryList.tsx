@@ -5,6 +5,7 @@ import { QueryFallback } from '../../../components/layout/QueryFallback';
 import { useContentPadding } from '../../../components/layout/useContentPadding';
 import { GroupedRow } from '../../../components/lists/GroupedRow';
 import { TransactionRow } from '../../../components/lists/TransactionRow';
+import { isFiltered } from '../../../domain/transactions';
 import {
   MAX_HISTORY_PAGE_COUNT,
   useGetFilterTotalsQuery,
@@ -86,12 +87,7 @@ export const HistoryList = memo(function HistoryListView({
     return <QueryFallback queries={[pagesQuery, totalsQuery]} />;
   }
   if (items.length === 0) {
-    return (
-      <EmptyHistory
-        isFiltered={Object.values(filter).some(Boolean)}
-        onClearFilter={onClearFilter}
-      />
-    );
+    return <EmptyHistory isFiltered={isFiltered(filter)} onClearFilter={onClearFilter} />;
   }
   return (
     <FlashList

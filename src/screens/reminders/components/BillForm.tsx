@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormAmountField } from '../../../components/forms/FormAmountField';
 import { OptionRow } from '../../../components/forms/OptionRow';
-import { WrapRow } from '../../../components/layout/WrapRow';
 import { SheetForm } from '../../../components/modals/FormSheet';
 import type { Option } from '../../../components/modals/OptionSheet';
-import { Button } from '../../../components/ui/Button';
-import { IconButton } from '../../../components/ui/IconButton';
+import { SheetActions } from '../../../components/modals/SheetActions';
 import { readValidAmount, toAmountInput } from '../../../domain/amountInput';
 import { BILL_NOTICE_DAYS } from '../../../domain/bills';
 import { PALETTE } from '../../../domain/palette';
@@ -84,21 +82,11 @@ export function BillForm({ bill, onSubmit }: BillFormProps): ReactElement {
   });
 
   const footer = (
-    <WrapRow>
-      {bill && (
-        <IconButton
-          icon="trash-outline"
-          color="danger"
-          label={t('bills.remove')}
-          onPress={() => onSubmit(null)}
-        />
-      )}
-      <Button
-        label={t(bill ? 'common.done' : 'bills.attach')}
-        onPress={handleAttach}
-        style={styles.submit}
-      />
-    </WrapRow>
+    <SheetActions
+      primary={{ label: t(bill ? 'common.done' : 'bills.attach'), onPress: handleAttach }}
+      deleteLabel={t('bills.remove')}
+      onDelete={bill ? () => onSubmit(null) : undefined}
+    />
   );
 
   return (
@@ -132,5 +120,4 @@ export function BillForm({ bill, onSubmit }: BillFormProps): ReactElement {
 
 const styles = StyleSheet.create({
   links: { marginHorizontal: -spacing.lg },
-  submit: { flex: 1 },
 });
