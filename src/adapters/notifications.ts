@@ -1,7 +1,7 @@
 import type { TriggerRepeat } from '../types/reminder';
 import type { Unsubscribe } from './system';
 
-export type NotificationAction = 'snooze' | 'done' | 'pay';
+type NotificationAction = 'snooze' | 'done' | 'pay';
 
 export const CATEGORY_ACTIONS = {
   reminder: ['snooze', 'done'],

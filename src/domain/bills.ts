@@ -12,7 +12,7 @@ export const BILL_NOTICE_DAYS = 7;
 
 export type BillTerm = Pick<Bill, 'startDate' | 'carriedDates'>;
 
-export interface BillSchedule extends ReminderSchedule {
+interface BillSchedule extends ReminderSchedule {
   bill: BillTerm;
 }
 
@@ -21,7 +21,7 @@ export interface DateMove {
   toDate: string;
 }
 
-export interface RescheduledBill extends BillTerm {
+interface RescheduledBill extends BillTerm {
   /** Payments and skips that follow their occurrence to another date. */
   moves: DateMove[];
 }

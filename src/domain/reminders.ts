@@ -17,7 +17,7 @@ const MORNING_HOUR = 8;
 /** Leaves time to fill in the form before the default time passes. */
 const MIN_DEFAULT_LEAD_MS = 15 * MINUTE_MS;
 
-export interface QuickTime {
+interface QuickTime {
   key: 'inOneHour' | 'tonight' | 'tomorrowMorning';
   fireAt: number;
 }

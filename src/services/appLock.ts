@@ -6,9 +6,9 @@ import { createEmitter } from '../utils/createEmitter';
 const BACKGROUND_TIMEOUT_MS = 60_000;
 
 /** "covered" hides the content in the background, so that none shows before a resume is evaluated. */
-export type LockStatus = 'unlocked' | 'covered' | 'locked';
+type LockStatus = 'unlocked' | 'covered' | 'locked';
 
-export interface AppLock {
+interface AppLock {
   getStatus(): LockStatus;
   subscribe(listener: () => void): Unsubscribe;
   handleLifecycleChange(state: LifecycleState): void;

@@ -23,7 +23,7 @@ export interface FakeTrigger extends NotificationDetails {
   isLost: boolean;
 }
 
-export interface FakeNotifications extends NotificationScheduler {
+interface FakeNotifications extends NotificationScheduler {
   triggers: Map<string, FakeTrigger>;
   displayed: Map<string, FakeTrigger>;
   /** Every notification that was displayed, in order. */

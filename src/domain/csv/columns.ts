@@ -39,7 +39,7 @@ const COLUMN_NAMES: Record<CsvField, string> = {
   extraNote: NOTE_NAMES,
 };
 
-export interface CsvColumn {
+interface CsvColumn {
   index: number;
   name: string;
   exampleText: string;

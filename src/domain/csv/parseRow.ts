@@ -34,7 +34,7 @@ const LABEL_TYPES: Record<TypeLabel, TransactionType> = {
 };
 const OPPOSITE_TYPES: Record<CategoryKind, CategoryKind> = { income: 'expense', expense: 'income' };
 
-export interface RowContext {
+interface RowContext {
   columnCount: number;
   options: ImportOptions;
   conventions: FileConventions;

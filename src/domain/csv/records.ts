@@ -6,12 +6,12 @@ import type { CsvHeader } from './header';
 const CHUNK_LENGTH = 64 * 1024;
 
 /** The start of a record. */
-export interface TextPosition {
+interface TextPosition {
   index: number;
   lineNumber: number;
 }
 
-export interface RecordChunk {
+interface RecordChunk {
   records: CsvRecord[];
   nextPosition: TextPosition;
 }

@@ -13,7 +13,7 @@ import { SNOOZE_MINUTES } from './notificationContent';
 import { reconcileReminders } from './reconcileReminders';
 import { enqueueSchedulerTask } from './schedulerQueue';
 
-export type NotificationTarget =
+type NotificationTarget =
   | { kind: 'note'; noteId: string }
   | { kind: 'reminder'; reminderId: string }
   | { kind: 'bill'; bill: PayableBill }

@@ -3,7 +3,7 @@ import { useAdapters } from '../../../adapters/AdaptersContext';
 import { planImport, type ImportRequest } from '../../../services/csv/planImport';
 import type { ImportPlan } from '../../../types/csv';
 
-export interface ImportPlanQuery {
+interface ImportPlanQuery {
   /** While `isPlanning`, the plan of the previous request, so that the layout does not jump. */
   plan: ImportPlan | null;
   isPlanning: boolean;

@@ -6,7 +6,7 @@ import type { Formatter } from '../../../i18n/createFormatter';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { useGetReminderOverviewQuery } from '../../../state/api/remindersApi';
 
-export interface NoteReminder {
+interface NoteReminder {
   reminderId: string;
   /** The next occurrence, such as "Sat 07:00". */
   timeLabel: string;
