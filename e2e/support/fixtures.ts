@@ -1,14 +1,26 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type ConsoleMessage } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { createScreenCapturer } from './captureScreen';
 
+/** gluestack requests the native animation driver, which react-native-web lacks. */
+const EXPECTED_WARNING = 'Animated: `useNativeDriver` is not supported';
+
+function isUnexpectedMessage(message: ConsoleMessage) {
+  return (
+    ['error', 'warning'].includes(message.type()) && !message.text().startsWith(EXPECTED_WARNING)
+  );
+}
+
 export const test = baseTest.extend({
-  /** Every test also fails on a console error or on a request that leaves the preview's origin. */
+  /** Every test also fails on a console error or warning, or on a request that leaves the preview's origin. */
   app: async ({ page, locale, baseURL }, provideFixture) => {
     const errorMessages = [];
     const externalUrls = [];
     page.on('pageerror', error => errorMessages.push(error.stack));
-    page.on('console', message => message.type() === 'error' && errorMessages.push(message.text()));
+    page.on(
+      'console',
+      message => isUnexpectedMessage(message) && errorMessages.push(message.text()),
+    );
     page.context().on('request', request => {
       if (/^(http|ws)/.test(request.url()) && !request.url().startsWith(baseURL)) {
         externalUrls.push(request.url());
