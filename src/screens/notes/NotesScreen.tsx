@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SearchField } from '../../components/forms/SearchField';
@@ -19,7 +19,8 @@ export function NotesScreen(): ReactElement {
   const navigation = useNavigation();
   const listRef = useRef<NoteListHandle>(null);
   const [searchText, setSearchText] = useState('');
-  const searchQuery = searchText.trim();
+  // Deferred, so that the typed character shows before the results render.
+  const searchQuery = useDeferredValue(searchText.trim());
   const notesQuery = useListNotesInfiniteQuery(searchQuery);
   const { data, currentData, isError, hasNextPage, fetchNextPage } = notesQuery;
   // `data` holds the results of the previous search until those of the current one arrive.
