@@ -9,8 +9,8 @@ module.exports = {
     production: {
       // Without the runtime's version, Babel copies its newer helpers into each module.
       presets: [[PRESET, { enableBabelRuntime: runtimeVersion }]],
-      // These shorten the code that Babel adds to each module and class.
-      assumptions: { enumerableModuleMeta: true, noClassCalls: true },
+      // Omits the check in each constructor that it was called with `new`.
+      assumptions: { noClassCalls: true },
     },
   },
 };
