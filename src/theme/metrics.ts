@@ -6,7 +6,8 @@ export const sizes = { touchTarget: 44, button: 52, chip: 36, rowIcon: 42, key: 
 
 export const shadows = {
   card: '0 1px 2px rgba(17, 24, 39, 0.06)',
-  bar: '0 -4px 16px rgba(17, 24, 39, 0.08)',
+  // The outline separates a bar from the cards under it in the dark theme, where a shadow is invisible.
+  bar: '0 -4px 16px rgba(17, 24, 39, 0.08), 0 0 0 1px rgba(255, 255, 255, 0.1)',
   floating: '0 6px 18px rgba(17, 24, 39, 0.24)',
 };
 

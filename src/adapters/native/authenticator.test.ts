@@ -39,7 +39,7 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
-  function authenticate({ apiLevel, isDeviceSecure = true }) {
+  function authenticateOnAndroid({ apiLevel, isDeviceSecure = true }) {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
     const deviceLock = {
       isDeviceSecure: async () => isDeviceSecure,
@@ -49,22 +49,24 @@ describe('Android', () => {
   }
 
   test('reports a phone without a screen lock', async () => {
-    expect(await authenticate({ apiLevel: 34, isDeviceSecure: false })).toBe('noScreenLock');
+    expect(await authenticateOnAndroid({ apiLevel: 34, isDeviceSecure: false })).toBe(
+      'noScreenLock',
+    );
   });
 
   test('uses the credential screen on API 29 without enrolled biometrics', async () => {
     isSensorAvailable.mockResolvedValue({ available: false });
 
-    expect(await authenticate({ apiLevel: 29 })).toBe('success');
+    expect(await authenticateOnAndroid({ apiLevel: 29 })).toBe('success');
   });
 
   test('uses the credential screen on API 29 after a biometric lockout', async () => {
     simplePrompt.mockRejectedValue(new Error('Too many attempts'));
 
-    expect(await authenticate({ apiLevel: 29 })).toBe('success');
+    expect(await authenticateOnAndroid({ apiLevel: 29 })).toBe('success');
   });
 
   test.each([29, 30])('does not prompt again after a cancellation on API %i', async apiLevel => {
-    expect(await authenticate({ apiLevel })).toBe('cancelled');
+    expect(await authenticateOnAndroid({ apiLevel })).toBe('cancelled');
   });
 });

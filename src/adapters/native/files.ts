@@ -44,12 +44,12 @@ async function copyToCache(uri: string): Promise<string> {
 
 async function pickFile(): Promise<PickedFile | null> {
   // Providers report JSON and CSV under many MIME types, so a type filter would hide valid files.
-  const document = await awaitDocument(pick());
-  if (document === null) {
+  const response = await awaitDocument(pick());
+  if (response === null) {
     return null;
   }
-  const { uri, size } = document;
-  const name = document.name ?? '';
+  const { uri, size } = response;
+  const name = response.name ?? '';
   if (size === null) {
     const path = await copyToCache(uri);
     return { name, byteCount: await getByteCount(path), readBytes: () => readCachedFile(path) };
@@ -64,13 +64,13 @@ async function pickFile(): Promise<PickedFile | null> {
 
 async function saveFile(file: TextFile): Promise<'saved' | 'cancelled'> {
   const sourceUris = [await writeCachedFile(file)];
-  const document = await awaitDocument(
+  const response = await awaitDocument(
     saveDocuments({ sourceUris, mimeType: file.mimeType, fileName: file.name, copy: true }),
   );
-  if (document?.error) {
-    throw new Error(`Cannot save the file: name=${file.name}, error=${document.error}`);
+  if (response?.error) {
+    throw new Error(`Cannot save the file: name=${file.name}, error=${response.error}`);
   }
-  return document === null ? 'cancelled' : 'saved';
+  return response === null ? 'cancelled' : 'saved';
 }
 
 async function shareFile(file: TextFile): Promise<'shared' | 'cancelled'> {

@@ -37,9 +37,9 @@ export function SheetFrame({
 }: SheetFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { rootProps, motionProps } = useOverlay(isOpen);
+  const { isActive, rootProps, motionProps } = useOverlay(isOpen);
   return (
-    <Actionsheet {...rootProps} isOpen={isOpen} onClose={onClose}>
+    <Actionsheet {...rootProps} isOpen={isOpen} trapFocus={isActive} onClose={onClose}>
       <ActionsheetBackdrop {...motionProps} />
       <ActionsheetContent
         {...motionProps}

@@ -10,6 +10,7 @@ export interface OverlayProps {
 }
 
 interface Overlay {
+  isActive: boolean;
   /** Makes the overlay inert during its exit animation and while another screen covers its own. */
   rootProps: {
     'aria-hidden': boolean;
@@ -45,6 +46,7 @@ export function useOverlay(isOpen: boolean): Overlay {
   useCoverBackground(isActive);
 
   return {
+    isActive,
     rootProps: {
       'aria-hidden': !isActive,
       isKeyboardDismissable: isActive,
