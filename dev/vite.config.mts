@@ -54,7 +54,8 @@ export default defineConfig(({ mode }) => {
   return {
     root: import.meta.dirname,
     plugins: [workletsPlugin],
-    resolve,
+    // Vite adds keys to this object that Rolldown rejects, so it gets a copy.
+    resolve: { ...resolve },
     define,
     server: { host: '127.0.0.1' },
     preview: { host: '127.0.0.1' },
