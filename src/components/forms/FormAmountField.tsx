@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { parseAmountInput } from '../../domain/amountInput';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { AmountField } from './AmountField';
 import type { TextFieldProps } from './TextField';
+import { useFieldBinding } from './useFieldBinding';
 
 interface FormAmountFieldProps<Values extends FieldValues> extends Omit<TextFieldProps, 'value'> {
   control: Control<Values>;
@@ -32,15 +28,6 @@ export function FormAmountField<Values extends FieldValues>({
     );
   }
 
-  const { field, fieldState } = useController({ control, name, rules: { validate: validateText } });
-  return (
-    <AmountField
-      {...fieldProps}
-      ref={field.ref}
-      value={field.value}
-      errorMessage={fieldState.error?.message}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
-    />
-  );
+  const binding = useFieldBinding(control, name, validateText);
+  return <AmountField {...fieldProps} {...binding} />;
 }

@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { countCharacters } from '../../domain/text';
 import { TextField, type TextFieldProps } from './TextField';
+import { useFieldBinding } from './useFieldBinding';
 
 interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
@@ -39,15 +35,6 @@ export function FormTextField<Values extends FieldValues>({
     return characterCount === 0 ? requiredMessage : undefined;
   }
 
-  const { field, fieldState } = useController({ control, name, rules: { validate: validateText } });
-  return (
-    <TextField
-      {...fieldProps}
-      ref={field.ref}
-      value={field.value}
-      errorMessage={fieldState.error?.message}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
-    />
-  );
+  const binding = useFieldBinding(control, name, validateText);
+  return <TextField {...fieldProps} {...binding} />;
 }
