@@ -1,5 +1,6 @@
 import type { Database as WasmDatabase } from '@sqlite.org/sqlite-wasm';
 import type { Database, SqlExecutor, SqlValue } from '../../src/adapters/database';
+import { createTaskQueue } from '../../src/utils/createTaskQueue';
 
 export function isWriteStatement(sql: string): boolean {
   return /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|DROP|VACUUM)\b/i.test(sql);
@@ -39,13 +40,7 @@ export function executeWasmStatement(
 
 /** Adds the phone driver's FIFO queue, which a transaction holds until it ends. */
 export function createQueuedDatabase(connection: SqlExecutor & Pick<Database, 'open'>): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(operation);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueOperation = createTaskQueue();
 
   return {
     open: connection.open,
