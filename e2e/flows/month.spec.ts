@@ -21,7 +21,7 @@ const PAYDAY = Date.parse('2027-01-25T12:00+07:00');
 const BUDGET_LIMITS = { Housing: '1500000', Groceries: '450000', 'Food & drink': '125000' };
 const ITEM_PRICES = { Rice: '74500', Eggs: '29000', Coffee: '42000' };
 
-/** A closing sheet still holds the focus and its options. */
+/** A closing sheet stays mounted until its exit animation ends. */
 function waitUntilSheetsClose(app) {
   return expect(app.screen.locator('[role="dialog"]')).toHaveCount(0);
 }
