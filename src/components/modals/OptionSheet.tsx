@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from '../lists/ListRow';
-import { Icon } from '../ui/Icon';
+import { RadioRow } from '../lists/RadioRow';
 import { Sheet } from './Sheet';
 import type { OverlayProps } from './useOverlay';
 
@@ -42,14 +42,10 @@ export function OptionSheet<Value extends string | number>({
         />
       )}
       {options.map(({ value, ...rowProps }) => (
-        <ListRow
+        <RadioRow
           key={value}
           {...rowProps}
-          role="radio"
-          aria-checked={value === selectedValue}
-          trailing={
-            value === selectedValue && <Icon name="checkmark-circle" size={22} color="primary" />
-          }
+          isSelected={value === selectedValue}
           onPress={() => {
             sheetProps.onClose();
             onSelect(value);

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ListRow } from '../../../components/lists/ListRow';
+import { RadioRow } from '../../../components/lists/RadioRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import type { Option } from '../../../components/modals/OptionSheet';
-import { Icon } from '../../../components/ui/Icon';
 
 interface RadioRowsProps<Value> {
   options: Option<Value>[];
@@ -19,18 +18,11 @@ export function RadioRows<Value extends string>({
   return (
     <RowGroup>
       {options.map(({ value, ...rowProps }) => (
-        <ListRow
+        <RadioRow
           key={value}
           {...rowProps}
-          role="radio"
-          aria-checked={value === selectedValue}
-          trailing={
-            value === selectedValue ? (
-              <Icon name="checkmark-circle" size={24} color="primary" />
-            ) : (
-              <Icon name="ellipse-outline" size={24} color="textSubtle" />
-            )
-          }
+          isSelected={value === selectedValue}
+          hasRing
           onPress={() => onSelect(value)}
         />
       ))}
