@@ -65,6 +65,7 @@ test('reminder editor', async ({ app, captureScreen }) => {
   await app.pressButton(startsWith(`${app.t('bills.title')},`));
   await app.enterText(app.t('common.amount'), '1500000');
   await app.pressButton(startsWith(`${app.t('common.wallet')},`));
+  await captureScreen('reminder-bill-wallet');
   await app.selectOption('Bank');
   await captureScreen('reminder-bill-sheet');
   await app.pressButton(app.t('bills.attach'));

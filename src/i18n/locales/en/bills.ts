@@ -2,6 +2,7 @@ export const bills = {
   title: 'Bill',
   sectionTitle: 'Bills due',
   hint: 'It shows in Wallet {{days}} days before it’s due. Nothing is recorded until you mark it as paid.',
+  none: 'None',
   chooseLater: 'Choose when paying',
   attach: 'Attach bill',
   remove: 'Remove bill',

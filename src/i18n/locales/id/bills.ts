@@ -4,6 +4,7 @@ export const bills: typeof en.bills = {
   title: 'Tagihan',
   sectionTitle: 'Tagihan jatuh tempo',
   hint: 'Muncul di Dompet {{days}} hari sebelum jatuh tempo. Baru dicatat setelah kamu menandainya lunas.',
+  none: 'Tidak ada',
   chooseLater: 'Pilih saat bayar',
   attach: 'Lampirkan tagihan',
   remove: 'Hapus tagihan',

@@ -44,16 +44,22 @@ function LinkField({
 }: LinkFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
-  const selectedOption = options.find(({ value }) => value === field.value);
+  const noneOption: Option<string> = {
+    value: '',
+    title: t('bills.none'),
+    subtitle: t('bills.chooseLater'),
+    icon: placeholderIcon,
+    iconTint: PALETTE.grey,
+  };
+  const selectedOption = options.find(({ value }) => value === field.value) ?? noneOption;
   return (
     <OptionRow
       title={title}
-      icon={selectedOption?.icon ?? placeholderIcon}
-      iconTint={selectedOption?.iconTint ?? PALETTE.grey}
-      options={options}
-      selectedValue={field.value}
-      placeholder={t('bills.chooseLater')}
-      onSelect={field.onChange}
+      icon={selectedOption.icon}
+      iconTint={selectedOption.iconTint}
+      options={[noneOption, ...options]}
+      selectedValue={selectedOption.value}
+      onSelect={value => field.onChange(value === noneOption.value ? null : value)}
     />
   );
 }
