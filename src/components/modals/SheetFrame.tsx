@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -11,6 +11,7 @@ import {
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { SheetBody } from './SheetBody';
+import { hideSuccessToast } from './toasts';
 import { useOverlay, type OverlayProps } from './useOverlay';
 
 /** Taller than a keyboard. */
@@ -38,6 +39,14 @@ export function SheetFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isActive, rootProps, motionProps } = useOverlay(isOpen);
+
+  useEffect(() => {
+    if (isOpen) {
+      // Toasts draw above sheets, so the confirmation of an earlier action would cover a field.
+      hideSuccessToast();
+    }
+  }, [isOpen]);
+
   return (
     <Actionsheet {...rootProps} isOpen={isOpen} trapFocus={isActive} onClose={onClose}>
       <ActionsheetBackdrop {...motionProps} />

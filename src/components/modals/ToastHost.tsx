@@ -11,7 +11,7 @@ import { TAB_BAR_CLEARANCE } from '../layout/useContentPadding';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
-import type { ToastKind } from './toasts';
+import type { ToastContent, ToastKind } from './toasts';
 
 const ICONS: Record<ToastKind, { name: IconName; color: ColorToken }> = {
   success: { name: 'checkmark-circle', color: 'toastAction' },
@@ -20,13 +20,7 @@ const ICONS: Record<ToastKind, { name: IconName; color: ColorToken }> = {
   undo: { name: 'trash-outline', color: 'onToast' },
 };
 
-interface ToastMessageProps {
-  kind: ToastKind;
-  message: string;
-  onUndo?(): void;
-}
-
-function ToastMessage({ kind, message, onUndo }: ToastMessageProps): ReactElement {
+function ToastMessage({ kind, message, onUndo }: ToastContent): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
 

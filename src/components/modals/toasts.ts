@@ -10,12 +10,17 @@ const VISIBILITY_MS: Record<ToastKind, number> = {
   undo: 5000,
 };
 
+export interface ToastContent {
+  kind: ToastKind;
+  message: string;
+  onUndo?(): void;
+}
+
+let latestToast: ToastContent | undefined;
+
 function presentToast(kind: ToastKind, message: string, onUndo?: () => void): void {
-  Toast.show({
-    type: 'message',
-    visibilityTime: VISIBILITY_MS[kind],
-    props: { kind, message, onUndo },
-  });
+  latestToast = { kind, message, onUndo };
+  Toast.show({ type: 'message', visibilityTime: VISIBILITY_MS[kind], props: latestToast });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -34,4 +39,17 @@ export function showErrorToast(message: string): void {
 /** A newer toast replaces this one without notice, so delete first and restore in `onUndo`. */
 export function showUndoToast(message: string, onUndo: () => void): void {
   presentToast('undo', message, onUndo);
+}
+
+export function hideSuccessToast(): void {
+  if (latestToast?.kind === 'success') {
+    Toast.hide();
+  }
+}
+
+/** Hides the toast that offers `onUndo`, but not a newer one. */
+export function hideUndoToast(onUndo: () => void): void {
+  if (latestToast?.onUndo === onUndo) {
+    Toast.hide();
+  }
 }

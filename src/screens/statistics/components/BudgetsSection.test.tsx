@@ -172,3 +172,34 @@ describe('confirmation of an expense', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/over its budget/);
   });
 });
+
+describe('opening the next budget', () => {
+  beforeEach(renderFoodSheet);
+
+  test('hides the confirmation of the previous one', async () => {
+    await saveLimit('60000');
+    expect(screen.getByText('Budget saved')).toBeOnTheScreen();
+
+    await pressButton(/^Housing/);
+
+    expect(screen.queryByText('Budget saved')).toBeNull();
+  });
+
+  test('keeps the undo toast of a removed one', async () => {
+    await pressButton('Remove budget');
+
+    await pressButton(/^Housing/);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
+  test('keeps the error of a failed removal', async () => {
+    adapters.database.failWrites();
+    await pressButton('Remove budget');
+    await pressButton('Close');
+
+    await pressButton(/^Housing/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
+  });
+});
