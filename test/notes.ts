@@ -47,3 +47,8 @@ export async function fireItemEvent(index, eventName, payload) {
   fireEvent(getItemInputs()[index], eventName, payload);
   await flushFrames();
 }
+
+export function pressBackspace(index, timeStamp = 1000) {
+  const event = { nativeEvent: { key: 'Backspace' }, timeStamp, preventDefault() {} };
+  return fireItemEvent(index, 'keyPress', event);
+}

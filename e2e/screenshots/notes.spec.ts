@@ -47,6 +47,10 @@ test('note editor', async ({ app, captureScreen }) => {
   await app.pressButton(LICENCE);
   await app.getByRole('textbox', app.t('notes.item')).first().click();
   await captureScreen('note-checklist');
+
+  await app.pressButton(new RegExp(`^${app.t('notes.removeItem', { name: '' })}`));
+  await expect(app.getByText(app.t('notes.itemRemoved'))).toBeVisible();
+  await captureScreen('note-item-removed');
 });
 
 test('priced checklist', async ({ app, captureScreen }) => {
@@ -76,6 +80,7 @@ test('priced checklist', async ({ app, captureScreen }) => {
 test('note errors', async ({ app, captureScreen }) => {
   await app.launch();
   await app.pressPrimaryAction('Notes');
+  await app.enterText(app.t('notes.title'), 'Rapat');
   await app.enterText(app.t('notes.title'), 'Rapat RT '.repeat(24));
   await captureScreen('note-too-long');
 
@@ -86,6 +91,13 @@ test('note errors', async ({ app, captureScreen }) => {
 
   await app.pressButton(app.t('common.back'));
   await captureScreen('note-discard');
+});
+
+test('oversized text', async ({ app, captureScreen }) => {
+  await app.launch();
+  await app.enterText(app.t('notes.quickCapture'), 'Rapat RT '.repeat(12_000));
+  await app.pressButton(app.t('notes.newChecklist'));
+  await captureScreen('note-oversized');
 });
 
 test('note deleted while it opens', async ({ app, page, captureScreen }) => {

@@ -5,12 +5,12 @@ import { DAY_MS } from './localTime';
 import { countCharacters, truncateText } from './text';
 
 export const MAX_NOTE_TITLE_LENGTH = 200;
-const MAX_NOTE_LENGTH = 100_000;
+export const MAX_NOTE_LENGTH = 100_000;
 export const MAX_CHECKLIST_ITEM_COUNT = 500;
 export const NOTE_PREVIEW_LENGTH = 200;
 export const NOTE_RETENTION_DAYS = 30;
 
-interface LengthViolation {
+export interface LengthViolation {
   field: 'title' | 'body';
   maxLength: number;
   excessLength: number;

@@ -1,8 +1,7 @@
 import type { Note, NoteContent } from '../../types/note';
 
 /** An empty note is never saved: it is "blank" before its first save, and "emptied" after it. */
-export type SaveStatus =
-  'blank' | 'emptied' | 'pending' | 'saved' | 'failed' | 'tooLong' | 'deleted';
+export type SaveStatus = 'blank' | 'emptied' | 'pending' | 'saved' | 'failed' | 'deleted';
 
 /** A "deleted" note can be restored; a "discarded" draft leaves no row. */
 export type DeletionOutcome = 'deleted' | 'discarded' | 'failed';
@@ -18,7 +17,8 @@ export interface NoteDraft {
   id: string;
   getState(): NoteDraftState;
   subscribe(listener: () => void): () => void;
-  setContent(content: NoteContent): void;
+  /** Returns false and changes nothing for content past a length limit, which could not be saved. */
+  setContent(content: NoteContent): boolean;
   setPinned(isPinned: boolean): void;
   /** Starts the autosave delay, as each edit does. */
   scheduleSave(): void;

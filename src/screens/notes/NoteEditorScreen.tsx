@@ -7,11 +7,12 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { canConvertToChecklist, convertToChecklist } from '../../domain/noteModes';
-import { createTextContent, NOTE_RETENTION_DAYS } from '../../domain/notes';
+import { createTextContent, findLengthViolation, NOTE_RETENTION_DAYS } from '../../domain/notes';
 import { useLoadNoteForEditingQuery } from '../../state/api/notesApi';
 import type { ScreenProps } from '../../types/navigation';
 import type { NoteContent } from '../../types/note';
 import { NoteEditor } from './components/NoteEditor';
+import { OversizedText } from './components/OversizedText';
 
 function createInitialContent(text: string, isChecklist: boolean): NoteContent {
   const content = createTextContent(text);
@@ -26,6 +27,14 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'
   );
   const note = noteId === undefined ? null : noteQuery.currentData;
 
+  if (findLengthViolation(createTextContent(initialText))) {
+    return (
+      <OversizedText
+        text={initialText}
+        onTruncate={text => navigation.setParams({ initialText: text })}
+      />
+    );
+  }
   if (noteId === undefined || note?.deletedAt === null) {
     return (
       <NoteEditor

@@ -1,7 +1,12 @@
 import debounce from 'lodash-es/debounce';
 import { isExpensed, linkExpenses } from '../../domain/checklist';
 import { toStoredContent } from '../../domain/noteModes';
-import { createTextContent, findLengthViolation, isNoteEmpty } from '../../domain/notes';
+import {
+  createTextContent,
+  findLengthViolation,
+  isNoteEmpty,
+  type LengthViolation,
+} from '../../domain/notes';
 import { notesApi } from '../../state/api/notesApi';
 import type { AppDispatch } from '../../state/store';
 import type { ExpenseLink, Note, NoteContent } from '../../types/note';
@@ -25,6 +30,7 @@ export function createNoteDraft(
   dispatch: AppDispatch,
   note: Note | null,
   initialContent: NoteContent,
+  onLengthViolation: (violation: LengthViolation) => void,
 ): NoteDraft {
   const { endpoints, util } = notesApi;
   const id = note?.id ?? createId();
@@ -53,7 +59,7 @@ export function createNoteDraft(
     if (isNoteEmpty(content)) {
       return stored ? 'emptied' : 'blank';
     }
-    return findLengthViolation(content) ? 'tooLong' : 'pending';
+    return 'pending';
   }
 
   function applyEdit(changes: Partial<NoteVersion>): void {
@@ -62,6 +68,16 @@ export function createNoteDraft(
       setState({ ...changes, saveStatus: getUnsavedStatus(changes.content ?? state.content) });
       scheduleSave();
     }
+  }
+
+  function setContent(content: NoteContent): boolean {
+    const violation = findLengthViolation(content);
+    if (violation) {
+      onLengthViolation(violation);
+      return false;
+    }
+    applyEdit({ content });
+    return true;
   }
 
   function listKnownExpensedItemIds(): string[] {
@@ -155,7 +171,7 @@ export function createNoteDraft(
     id,
     getState: () => state,
     subscribe: emitter.subscribe,
-    setContent: content => applyEdit({ content }),
+    setContent,
     setPinned: isPinned => applyEdit({ isPinned }),
     scheduleSave,
     flushChanges: () => enqueueTask(flushChanges),

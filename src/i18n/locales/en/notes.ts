@@ -23,8 +23,17 @@ export const notes = {
   saved: 'Saved',
   notSaved: 'Not saved',
   saveFailed: 'Your latest changes aren’t saved',
-  tooLong: { title: 'The title is too long', body: 'This note is too long' },
-  shorten: 'The limit is {{maximum}} characters. Remove {{excess}} to save.',
+  tooLong: {
+    title:
+      'A title holds up to {{maximum}} characters. That was {{excess}} too many, so nothing was added.',
+    body: 'A note holds up to {{maximum}} characters. That was {{excess}} too many, so nothing was added.',
+  },
+  oversized: {
+    title: 'This text is too long',
+    message:
+      'It has {{length}} characters, and a note holds up to {{maximum}}. Nothing is saved yet.',
+    truncate: 'Save the part that fits',
+  },
   pin: 'Pin note',
   unpin: 'Unpin note',
   writeFirst: 'Write something first, then add a reminder.',
@@ -42,6 +51,7 @@ export const notes = {
   item: 'List item',
   addItem: 'Add item',
   removeItem: 'Remove {{name}}',
+  itemRemoved: 'Item removed',
   ticked: 'Ticked ({{tickedCount}})',
   untickAll: 'Untick all',
   tooManyItems: 'A checklist holds up to {{maximum}} items, so nothing was added.',

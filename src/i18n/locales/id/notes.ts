@@ -25,8 +25,17 @@ export const notes: typeof en.notes = {
   saved: 'Tersimpan',
   notSaved: 'Belum tersimpan',
   saveFailed: 'Perubahan terakhir belum tersimpan',
-  tooLong: { title: 'Judul terlalu panjang', body: 'Catatan terlalu panjang' },
-  shorten: 'Batasnya {{maximum}} karakter. Kurangi {{excess}} agar tersimpan.',
+  tooLong: {
+    title:
+      'Judul maksimal {{maximum}} karakter. Teks tadi kelebihan {{excess}}, jadi tidak ditambahkan.',
+    body: 'Catatan maksimal {{maximum}} karakter. Teks tadi kelebihan {{excess}}, jadi tidak ditambahkan.',
+  },
+  oversized: {
+    title: 'Teks ini terlalu panjang',
+    message:
+      'Isinya {{length}} karakter, sedangkan catatan maksimal {{maximum}}. Belum ada yang disimpan.',
+    truncate: 'Simpan yang muat',
+  },
   pin: 'Sematkan catatan',
   unpin: 'Lepas sematan',
   writeFirst: 'Tulis sesuatu dulu, lalu tambah pengingat.',
@@ -44,6 +53,7 @@ export const notes: typeof en.notes = {
   item: 'Item daftar',
   addItem: 'Tambah item',
   removeItem: 'Hapus {{name}}',
+  itemRemoved: 'Item dihapus',
   ticked: 'Dicentang ({{tickedCount}})',
   untickAll: 'Lepas semua centang',
   tooManyItems: 'Satu daftar maksimal {{maximum}} item, jadi tidak ada yang ditambahkan.',

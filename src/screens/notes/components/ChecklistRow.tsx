@@ -77,7 +77,7 @@ function ChecklistRowContent({
             icon="close"
             color="textSubtle"
             label={t('notes.removeItem', { name })}
-            onPress={() => collapseRow(() => actions.removeItem(item.id))}
+            onPress={() => collapseRow(() => actions.removeItemWithUndo(item.id))}
           />
         )}
       </Animated.View>

@@ -7,20 +7,13 @@ import { COMPACT_FONT_SCALE, spacing } from '../../../theme';
 import { useDraftSelector } from '../hooks/useNoteDraft';
 import type { NoteDraft } from '../NoteDraft';
 
-const UNSAVED = {
-  icon: 'alert-circle',
-  color: 'onHeaderError',
-  labelKey: 'notes.notSaved',
-} as const;
-
 const INDICATORS = {
   blank: null,
   emptied: null,
   deleted: null,
   pending: { icon: null, color: 'onHeaderMuted', labelKey: 'notes.saving' },
   saved: { icon: 'checkmark', color: 'onHeaderMuted', labelKey: 'notes.saved' },
-  failed: UNSAVED,
-  tooLong: UNSAVED,
+  failed: { icon: 'alert-circle', color: 'onHeaderError', labelKey: 'notes.notSaved' },
 } as const;
 
 export function SaveIndicator({ draft }: { draft: NoteDraft }): ReactElement | null {

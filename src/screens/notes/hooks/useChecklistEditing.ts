@@ -5,6 +5,9 @@ import { showWarningToast } from '../../../components/modals/toasts';
 import {
   createItem,
   hasLineBreak,
+  hasPrice,
+  hasText,
+  insertItem,
   setItemDone,
   splitItem,
   type ItemCaret,
@@ -12,6 +15,7 @@ import {
 import { MAX_CHECKLIST_ITEM_COUNT } from '../../../domain/notes';
 import type { ChecklistItem } from '../../../types/note';
 import type { NoteDraft } from '../NoteDraft';
+import { useItemUndo } from './useItemUndo';
 
 export interface ChecklistActions {
   registerInput(itemId: string, input: TextInput | null): void;
@@ -23,6 +27,7 @@ export interface ChecklistActions {
   setDone(itemId: string, done: boolean): void;
   setPrice(itemId: string, price: number | null): void;
   removeItem(itemId: string): void;
+  removeItemWithUndo(itemId: string): void;
   untickAll(): void;
 }
 
@@ -49,6 +54,7 @@ function findAdjacentItem(items: ChecklistItem[], item: ChecklistItem): Checklis
 /** Edits the items of `draft`, and moves the keyboard focus with each edit. */
 export function useChecklistEditing(draft: NoteDraft): ChecklistEditing {
   const { t } = useTranslation();
+  const offerUndo = useItemUndo();
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const [caret, setCaret] = useState(() => getInitialCaret(draft.getState().content.items));
 
@@ -69,8 +75,8 @@ export function useChecklistEditing(draft: NoteDraft): ChecklistEditing {
         showWarningToast(t('notes.tooManyItems', { maximum: MAX_CHECKLIST_ITEM_COUNT }));
         return;
       }
-      draft.setContent({ ...draft.getState().content, items });
-      if (nextCaret) {
+      const isAccepted = draft.setContent({ ...draft.getState().content, items });
+      if (isAccepted && nextCaret) {
         setCaret(nextCaret);
       }
     }
@@ -96,6 +102,28 @@ export function useChecklistEditing(draft: NoteDraft): ChecklistEditing {
       setItems([...getItems(), item], { itemId: item.id, index: 0 });
     }
 
+    function removeItem(itemId: string): void {
+      const item = findItem(itemId);
+      const adjacentItem = item && findAdjacentItem(getItems(), item);
+      if (adjacentItem && inputs.get(itemId)?.isFocused()) {
+        // Unmounting the focused input closes the keyboard, so the focus moves first.
+        focusItem(adjacentItem);
+      }
+      replaceItem(itemId, () => []);
+    }
+
+    function removeItemWithUndo(itemId: string): void {
+      const index = getItems().findIndex(({ id }) => id === itemId);
+      const item = getItems()[index];
+      removeItem(itemId);
+      if (item && (hasText(item) || hasPrice(item))) {
+        offerUndo({
+          message: t('notes.itemRemoved'),
+          restoreItem: () => setItems(insertItem(getItems(), index, item)),
+        });
+      }
+    }
+
     return {
       registerInput: (itemId, input) => inputs.set(itemId, input),
       focusFirstItem() {
@@ -114,18 +142,11 @@ export function useChecklistEditing(draft: NoteDraft): ChecklistEditing {
       },
       setDone: (itemId, done) => replaceItem(itemId, item => setItemDone(item, done)),
       setPrice: (itemId, price) => replaceItem(itemId, item => ({ ...item, price })),
-      removeItem(itemId) {
-        const item = findItem(itemId);
-        const adjacentItem = item && findAdjacentItem(getItems(), item);
-        if (adjacentItem && inputs.get(itemId)?.isFocused()) {
-          // Unmounting the focused input closes the keyboard, so the focus moves first.
-          focusItem(adjacentItem);
-        }
-        replaceItem(itemId, () => []);
-      },
+      removeItem,
+      removeItemWithUndo,
       untickAll: () => setItems(getItems().map(item => setItemDone(item, false))),
     };
-  }, [draft, inputs, t]);
+  }, [draft, inputs, offerUndo, t]);
 
   return { actions, caret };
 }

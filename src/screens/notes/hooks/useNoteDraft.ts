@@ -7,6 +7,7 @@ import type { Note, NoteContent } from '../../../types/note';
 import { createNoteDraft } from '../createNoteDraft';
 import type { NoteDraft, NoteDraftState } from '../NoteDraft';
 import { useLeaveListener } from './useLeaveListener';
+import { useLengthWarning } from './useLengthWarning';
 
 /** The draft of each mounted editor, by the store that it writes to. */
 const openDraftsByStore = new WeakMap<AppDispatch, NoteDraft[]>();
@@ -17,12 +18,13 @@ const openDraftsByStore = new WeakMap<AppDispatch, NoteDraft[]>();
  */
 export function useNoteDraft(note: Note | null, initialContent: NoteContent): NoteDraft {
   const dispatch = useAppDispatch();
+  const showLengthWarning = useLengthWarning();
   const [draft] = useState(
     () =>
       openDraftsByStore
         .get(dispatch)
         ?.find(({ id, getState }) => id === note?.id && getState().saveStatus !== 'deleted') ??
-      createNoteDraft(dispatch, note, initialContent),
+      createNoteDraft(dispatch, note, initialContent, showLengthWarning),
   );
 
   useEffect(() => {
