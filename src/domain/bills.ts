@@ -34,9 +34,9 @@ export function toLocalDate(instant: number, utcOffsetMinutes?: number): string 
   return new Date(toLocalTimestamp(instant, utcOffsetMinutes)).toISOString().slice(0, 10);
 }
 
-/** Returns the local timestamp of the start of `date`. */
+/** Returns the local timestamp of the start of `date`. An ISO date without a time parses as UTC. */
 export function parseLocalDate(date: string): number {
-  return Date.parse(`${date}T00:00:00Z`);
+  return Date.parse(date);
 }
 
 function getAnchorDay({ fireAt, utcOffsetMinutes }: ReminderSchedule): number {
@@ -73,22 +73,33 @@ function getFirstDueIndex(schedule: BillSchedule, period: Period): number {
   return Math.max(0, getDateAtIndex(schedule, period, index) < startDate ? index + 1 : index);
 }
 
-function listSeriesDates(schedule: BillSchedule, lastDate: string): string[] {
+function listSeriesDays(schedule: BillSchedule, lastDate: string): number[] {
   const { repeat } = schedule;
+  const anchorDay = getAnchorDay(schedule);
   if (repeat === 'none') {
-    return [getAnchorDate(schedule)];
+    return [anchorDay];
   }
   const endIndex = getNearestIndex(schedule, repeat, lastDate) + 1;
   return range(getFirstDueIndex(schedule, repeat), endIndex, 1).map(index =>
-    getDateAtIndex(schedule, repeat, index),
+    addPeriods(anchorDay, repeat, index),
   );
 }
 
-/** Returns every due date up to and including `lastDate`, settled or not, in order. */
-export function listDueDates(schedule: BillSchedule, lastDate: string): string[] {
-  return union(schedule.bill.carriedDates, listSeriesDates(schedule, lastDate))
-    .filter(date => date <= lastDate)
-    .sort();
+/** Returns the due dates up to and including `lastDate`, other than `excludedDates`, in order. */
+export function listDueDates(
+  schedule: BillSchedule,
+  lastDate: string,
+  excludedDates: string[] = [],
+): string[] {
+  // Formatting a date costs much more than parsing one, so only the result is formatted.
+  const excludedDays = new Set(excludedDates.map(parseLocalDate));
+  const dates = [
+    ...schedule.bill.carriedDates.map(parseLocalDate),
+    ...listSeriesDays(schedule, lastDate),
+  ]
+    .filter(day => !excludedDays.has(day))
+    .map(day => toLocalDate(day, 0));
+  return [...new Set(dates)].filter(date => date <= lastDate).sort();
 }
 
 /** Returns a term that starts at `startDate` and also includes each of `retainedDates`. */

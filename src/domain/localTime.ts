@@ -34,6 +34,10 @@ export function toInstant(localTimestamp: number): number {
   ).getTime();
 }
 
+export function truncateToMinute(timestamp: number): number {
+  return Math.floor(timestamp / MINUTE_MS) * MINUTE_MS;
+}
+
 export function getDayRange(localTimestamp: number): LocalRange {
   const start = Math.floor(localTimestamp / DAY_MS) * DAY_MS;
   return { start, end: start + DAY_MS };

@@ -11,6 +11,9 @@ export function isSettledAt(reminder: Reminder, time: number): boolean {
 
 /** Counts the occurrences of a repeat that are settled although their time is after `now`. */
 export function countEarlySettlements(reminder: Reminder, now: number): number {
+  if (reminder.settledDates.length === 0) {
+    return 0;
+  }
   const latestDueDate = getDueDateAt(reminder, now);
   return reminder.settledDates.filter(date => date > latestDueDate).length;
 }
@@ -21,9 +24,12 @@ export function listUnsettledOccurrences(
   now: number,
   maxCount: number,
 ): number[] {
-  return listOccurrences(reminder, now, maxCount + countEarlySettlements(reminder, now))
-    .filter(time => !isSettledAt(reminder, time))
-    .slice(0, maxCount);
+  const earlySettlementCount = countEarlySettlements(reminder, now);
+  const times = listOccurrences(reminder, now, maxCount + earlySettlementCount);
+  const canBeSettled = earlySettlementCount > 0 || reminder.repeat === 'none';
+  return canBeSettled
+    ? times.filter(time => !isSettledAt(reminder, time)).slice(0, maxCount)
+    : times;
 }
 
 export function getActiveSnooze(reminder: Reminder, now: number): number | null {

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import moment from 'moment';
-import { addPeriods, getAnchor, getNextOccurrence, listOccurrences } from './recurrence';
+import {
+  addPeriods,
+  countPeriods,
+  getAnchor,
+  getNextOccurrence,
+  listOccurrences,
+} from './recurrence';
 
 const JAKARTA_OFFSET_MINUTES = 420;
 
@@ -101,5 +107,25 @@ test.each([
       expect(addPeriods(anchor, period, count)).toBe(moment.utc(anchor).add(count, unit).valueOf());
     }),
     { seed: 1, numRuns: 2000 },
+  );
+});
+
+test('countPeriods reverses addPeriods, and is linear between two occurrences', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: Date.UTC(2000, 0), max: Date.UTC(2100, 0) }),
+      fc.constantFrom('daily', 'weekly', 'monthly', 'yearly'),
+      fc.integer({ min: -1200, max: 1200 }),
+      fc.constantFrom(0, 0.25, 0.5, 0.75),
+      (anchor, period, index, fraction) => {
+        const start = addPeriods(anchor, period, index);
+        const end = addPeriods(anchor, period, index + 1);
+
+        expect(countPeriods(anchor, period, start + fraction * (end - start))).toBe(
+          index + fraction,
+        );
+      },
+    ),
+    { numRuns: 1000, seed: 8 },
   );
 });

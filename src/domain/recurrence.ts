@@ -1,22 +1,21 @@
 import range from 'lodash-es/range';
-import moment from 'moment';
 import type { ReminderSchedule, Repeat } from '../types/reminder';
 import { DAY_MS, toInstant, toLocalTimestamp } from './localTime';
 
 export type Period = Exclude<Repeat, 'none'>;
 
-const PERIOD_UNITS = {
-  daily: 'days',
-  weekly: 'weeks',
-  monthly: 'months',
-  yearly: 'years',
-} as const;
+const MEAN_PERIOD_DAYS: Record<Period, number> = {
+  daily: 1,
+  weekly: 7,
+  monthly: 365.2425 / 12,
+  yearly: 365.2425,
+};
 
 /** A day that the resulting month lacks becomes its last day, so always add to the anchor. */
 export function addPeriods(localAnchor: number, period: Period, periodCount: number): number {
   // Each refresh of the Wallet tab calls this for every date of every bill, where moment is too slow.
   if (period === 'daily' || period === 'weekly') {
-    return localAnchor + periodCount * (period === 'weekly' ? 7 : 1) * DAY_MS;
+    return localAnchor + periodCount * MEAN_PERIOD_DAYS[period] * DAY_MS;
   }
   const date = new Date(localAnchor);
   const anchorDay = date.getUTCDate();
@@ -27,7 +26,11 @@ export function addPeriods(localAnchor: number, period: Period, periodCount: num
 
 /** Returns the signed, fractional number of periods from `localAnchor` to `localTimestamp`. */
 export function countPeriods(localAnchor: number, period: Period, localTimestamp: number): number {
-  return moment.utc(localTimestamp).diff(moment.utc(localAnchor), PERIOD_UNITS[period], true);
+  // The mean length finds a nearby occurrence, and the actual length gives the remaining fraction.
+  const index = Math.round((localTimestamp - localAnchor) / (MEAN_PERIOD_DAYS[period] * DAY_MS));
+  const occurrence = addPeriods(localAnchor, period, index);
+  const neighbor = addPeriods(localAnchor, period, index + (localTimestamp < occurrence ? -1 : 1));
+  return index + (localTimestamp - occurrence) / Math.abs(neighbor - occurrence);
 }
 
 /** A repeat keeps the local time of `fireAt`. */

@@ -8,6 +8,7 @@ import {
   MINUTE_MS,
   toInstant,
   toLocalTimestamp,
+  truncateToMinute,
 } from './localTime';
 import { getAnchor } from './recurrence';
 
@@ -47,10 +48,6 @@ export function toReminderInput(reminder: Reminder): ReminderInput {
     fireAt: getAnchor(reminder),
     bill: reminder.bill && pick(reminder.bill, 'amount', 'categoryId', 'walletId'),
   };
-}
-
-export function truncateToMinute(instant: number): number {
-  return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 }
 
 /** Returns the next whole local hour. */

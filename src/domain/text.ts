@@ -21,5 +21,5 @@ export function countCharacters(text: string): number {
 }
 
 export function truncateText(text: string, maxLength: number): string {
-  return Array.from(text).slice(0, maxLength).join('');
+  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
 }

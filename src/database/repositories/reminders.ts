@@ -28,21 +28,31 @@ const COLUMNS = `id, title, fireAt, utcOffsetMinutes, repeat, state, isAwaitingP
 const IS_UPCOMING = "(repeat <> 'none' OR max(fireAt, coalesce(snoozedUntil, fireAt)) > ?1)";
 
 function toReminder(row: ReminderRow): Reminder {
-  const { billAmount, billCategoryId, billWalletId, billStartDate, billCarriedDates, ...fields } =
-    row;
   const bill =
-    billAmount === null || billStartDate === null
+    row.billAmount === null || row.billStartDate === null
       ? null
       : {
-          amount: billAmount,
-          categoryId: billCategoryId,
-          walletId: billWalletId,
-          startDate: billStartDate,
-          carriedDates: JSON.parse(billCarriedDates),
+          amount: row.billAmount,
+          categoryId: row.billCategoryId,
+          walletId: row.billWalletId,
+          startDate: row.billStartDate,
+          carriedDates: JSON.parse(row.billCarriedDates),
         };
-  // Payments outlive a bill that was removed from its reminder.
-  const settledDates = bill ? JSON.parse(row.settledDates) : [];
-  return { ...fields, isAwaitingPermission: row.isAwaitingPermission === 1, bill, settledDates };
+  return {
+    id: row.id,
+    title: row.title,
+    fireAt: row.fireAt,
+    utcOffsetMinutes: row.utcOffsetMinutes,
+    repeat: row.repeat,
+    state: row.state,
+    isAwaitingPermission: row.isAwaitingPermission === 1,
+    snoozedUntil: row.snoozedUntil,
+    noteId: row.noteId,
+    notificationId: row.notificationId,
+    bill,
+    // Payments outlive a bill that was removed from its reminder.
+    settledDates: bill ? JSON.parse(row.settledDates) : [],
+  };
 }
 
 async function selectReminders(

@@ -1,4 +1,3 @@
-import difference from 'lodash-es/difference';
 import sortBy from 'lodash-es/sortBy';
 import type { SqlExecutor } from '../../adapters/database';
 import { moveSettlement } from '../../database/repositories/bills';
@@ -32,8 +31,7 @@ export async function listDueBills(executor: SqlExecutor, today: string): Promis
   const reminders = await listBillReminders(executor);
 
   const dueBills = reminders.flatMap(reminder => {
-    const dueDates = listDueDates(reminder, lastDate);
-    const [dueDate, ...laterDates] = difference(dueDates, reminder.settledDates);
+    const [dueDate, ...laterDates] = listDueDates(reminder, lastDate, reminder.settledDates);
     const laterDueCount = laterDates.filter(date => date <= today).length;
     return dueDate ? { ...toPayableBill(reminder, dueDate), laterDueCount } : [];
   });

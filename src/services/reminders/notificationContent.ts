@@ -1,11 +1,12 @@
 import type { TFunction } from 'i18next';
+import memoize from 'lodash-es/memoize';
 import type { Adapters } from '../../adapters/Adapters';
 import type { NotificationDetails } from '../../adapters/notifications';
 import { getSettings } from '../../database/repositories/settings';
 import { formatMinorUnits } from '../../domain/numberFormat';
 import { createI18n } from '../../i18n/createI18n';
 import type { Reminder } from '../../types/reminder';
-import type { Settings } from '../../types/settings';
+import type { Language, Settings } from '../../types/settings';
 
 export const SNOOZE_MINUTES = 10;
 
@@ -14,13 +15,15 @@ interface ContentContext {
   t: TFunction;
 }
 
+const getTranslator = memoize((language: Language): TFunction => createI18n(language).t);
+
 /** Registers the channel and actions in the stored language. It needs no React tree. */
 export async function configureNotifications({
   database,
   notifications,
 }: Adapters): Promise<ContentContext> {
   const settings = await getSettings(database);
-  const { t } = createI18n(settings.language);
+  const t = getTranslator(settings.language);
   await notifications.configure({
     channelName: t('app.tabs.Reminders'),
     snooze: t('reminders.notification.snooze', { minutes: SNOOZE_MINUTES }),

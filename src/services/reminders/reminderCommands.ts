@@ -7,9 +7,9 @@ import {
   updateReminderState,
   upsertReminder,
 } from '../../database/repositories/reminders';
-import { getUtcOffsetMinutes } from '../../domain/localTime';
+import { getUtcOffsetMinutes, truncateToMinute } from '../../domain/localTime';
 import { getAnchor, isElapsed } from '../../domain/recurrence';
-import { buildReminder, toReminderInput, truncateToMinute } from '../../domain/reminders';
+import { buildReminder, toReminderInput } from '../../domain/reminders';
 import type { PlannedTrigger } from '../../domain/triggerPlan';
 import type {
   BillOccurrence,

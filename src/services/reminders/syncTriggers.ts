@@ -95,10 +95,11 @@ export async function syncTriggers(
   function isPendingDelivery(triggerId: string): boolean {
     const { reminderId, fireAt } = parseTriggerId(triggerId);
     const isRecentlyDue = fireAt > pendingSince && fireAt <= now;
-    const isNeeded = reminders.some(
-      reminder => reminder.id === reminderId && !isSettledAt(reminder, fireAt),
+    return (
+      isRecentlyDue &&
+      !displayedIds.includes(triggerId) &&
+      reminders.some(reminder => reminder.id === reminderId && !isSettledAt(reminder, fireAt))
     );
-    return isRecentlyDue && isNeeded && !displayedIds.includes(triggerId);
   }
 
   const retainedIds = listedIds.filter(id => id === TEST_NOTIFICATION_ID || isPendingDelivery(id));
