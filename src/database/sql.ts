@@ -1,4 +1,3 @@
-import chunk from 'lodash-es/chunk';
 import type { SqlExecutor, SqlValue } from '../adapters/database';
 
 /** A model as SQLite returns it, with each boolean as 0 or 1. */
@@ -14,9 +13,6 @@ export interface SqlFragment {
   sql: string;
   parameters: SqlValue[];
 }
-
-/** Keeps a multi-row INSERT of the widest table below SQLite's limit of 32,766 parameters. */
-const ROWS_PER_INSERT = 500;
 
 function toSqlValue(value: SqlValue | boolean = null): SqlValue {
   if (typeof value === 'string') {
@@ -51,25 +47,35 @@ export async function selectRow<Row>(
   return row;
 }
 
-function buildInsert(table: string, rows: ColumnValues[]): SqlFragment {
-  const columns = Object.keys(rows[0] ?? {});
-  const tuples = Array(rows.length).fill(`(${createPlaceholders(columns.length)})`);
+/**
+ * Builds a SELECT that yields `rows`. They are one JSON parameter, because the native driver
+ * converts each parameter separately, on the JavaScript thread.
+ */
+export function buildRowSource(columns: string[], rows: unknown[][]): SqlFragment {
+  const values = columns.map((_column, index) => `cells ->> ${index}`);
   return {
-    sql: `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${tuples.join(', ')}`,
-    parameters: rows.flatMap(row => columns.map(column => toSqlValue(row[column]))),
+    // Without MATERIALIZED, SQLite serializes and parses a row again for each of its columns.
+    sql: `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+      SELECT ${values.join(', ')} FROM batch`,
+    parameters: [JSON.stringify(rows)],
   };
 }
 
-/** Inserts rows that all have the same columns. */
+/** Inserts rows that all have the same columns, in one statement. */
 export async function insertRows(
   executor: SqlExecutor,
   table: string,
   rows: ColumnValues[],
 ): Promise<void> {
-  for (const batch of chunk(rows, ROWS_PER_INSERT)) {
-    const { sql, parameters } = buildInsert(table, batch);
-    await executor.execute(sql, parameters);
+  if (rows[0] === undefined) {
+    return;
   }
+  const columns = Object.keys(rows[0]);
+  const { sql, parameters } = buildRowSource(
+    columns,
+    rows.map(row => columns.map(column => toSqlValue(row[column]))),
+  );
+  await executor.execute(`INSERT INTO ${table} (${columns.join(', ')}) ${sql}`, parameters);
 }
 
 /** Inserts `values` with `initialValues`, or updates only `values` when a row has that id. */
@@ -79,13 +85,15 @@ export async function upsertRow(
   values: ColumnValues & { id: string },
   initialValues: ColumnValues = {},
 ): Promise<void> {
-  const { sql, parameters } = buildInsert(table, [{ ...values, ...initialValues }]);
+  const row = { ...values, ...initialValues };
+  const columns = Object.keys(row);
   const assignments = Object.keys(values)
     .filter(column => column !== 'id')
     .map(column => `${column} = excluded.${column}`);
   await executor.execute(
-    `${sql} ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
-    parameters,
+    `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${createPlaceholders(columns.length)})
+     ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
+    Object.values(row).map(toSqlValue),
   );
 }
 

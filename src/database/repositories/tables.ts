@@ -7,7 +7,7 @@ import {
   type ColumnDefinition,
   type TableName,
 } from '../../types/backup';
-import { selectRow } from '../sql';
+import { buildRowSource, selectRow } from '../sql';
 
 const CHILD_FIRST_TABLE_NAMES = [...TABLE_NAMES].reverse();
 
@@ -48,8 +48,9 @@ export async function readRowBatch(
   columns: string[],
   afterRowId: number,
 ): Promise<RowBatch | undefined> {
+  // The text keeps the order of the subquery. An ORDER BY in the aggregate would sort it again.
   const [batch] = await executor.execute<RowBatch>(
-    `SELECT group_concat(rowText, ? ORDER BY rowId) AS text, count(*) AS rowCount, max(rowId) AS lastRowId
+    `SELECT group_concat(rowText, ?) AS text, count(*) AS rowCount, max(rowId) AS lastRowId
      FROM (
        SELECT rowid AS rowId, json_array(${columns.join(', ')}) AS rowText
        FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ?
@@ -69,11 +70,10 @@ export async function insertValidRows(
   tableName: TableName,
   { columns, rows }: BackupTable,
 ): Promise<number> {
-  const values = columns.map((_column, index) => `value ->> ${index}`);
+  const { sql, parameters } = buildRowSource(columns, rows);
   await transaction.execute(
-    `INSERT OR IGNORE INTO ${tableName} (${columns.join(', ')})
-     SELECT ${values.join(', ')} FROM json_each(?)`,
-    [JSON.stringify(rows)],
+    `INSERT OR IGNORE INTO ${tableName} (${columns.join(', ')}) ${sql}`,
+    parameters,
   );
   const { rowCount } = await selectRow<{ rowCount: number }>(
     transaction,
@@ -94,6 +94,17 @@ export async function findTableWithOrphanRow(
     'SELECT * FROM pragma_foreign_key_check LIMIT 1',
   );
   return violation?.table;
+}
+
+/** Drops the indexes that enforce no constraint, and returns the statements that create them. */
+export async function dropNonUniqueIndexes(transaction: SqlExecutor): Promise<string[]> {
+  const indexes = await transaction.execute<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE sql LIKE 'CREATE INDEX %' ORDER BY rowid",
+  );
+  for (const { name } of indexes) {
+    await transaction.execute(`DROP INDEX ${name}`);
+  }
+  return indexes.map(({ sql }) => sql);
 }
 
 export async function deleteAllRows(transaction: SqlExecutor): Promise<void> {

@@ -39,6 +39,20 @@ test.each([
   expect(await readAllRows(target)).toEqual(await readAllRows(source));
 });
 
+test.each([
+  ['succeeds', '"ewallet"', null],
+  ['is refused', '"unknown"', { reason: 'invalidRows', tableName: 'wallets' }],
+])('keeps every index when the restore %s', async (_title, walletTypeText, expectedRefusal) => {
+  const adapters = await createSeededAdapters();
+  const readSchema = () => adapters.database.execute('SELECT sql FROM sqlite_schema ORDER BY name');
+  const expectedSchema = await readSchema();
+  const text = (await createBackupText(adapters)).replaceAll('"cash"', walletTypeText);
+
+  expect(await restoreContent(adapters, text)).toEqual(expectedRefusal);
+
+  expect(await readSchema()).toEqual(expectedSchema);
+});
+
 test('restores arbitrary text', async () => {
   const textArbitrary = fc.oneof(
     fc.string({ unit: 'binary' }),

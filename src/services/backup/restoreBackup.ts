@@ -6,6 +6,7 @@ import { getSettings } from '../../database/repositories/settings';
 import {
   deferForeignKeys,
   deleteAllRows,
+  dropNonUniqueIndexes,
   findTableWithOrphanRow,
   insertValidRows,
 } from '../../database/repositories/tables';
@@ -41,6 +42,8 @@ async function replaceRows(
   const tables = { ...backup.tables, settings: completeSettings(backup, lockEnabled) };
   // A fee can be in an earlier batch than its transfer.
   await deferForeignKeys(transaction);
+  // Building an index once is faster than updating it for each deleted and each inserted row.
+  const indexStatements = await dropNonUniqueIndexes(transaction);
   await deleteAllRows(transaction);
   for (const tableName of TABLE_NAMES) {
     const { columns } = tables[tableName];
@@ -50,6 +53,9 @@ async function replaceRows(
       }
       addProgress(rows.length);
     }
+  }
+  for (const statement of indexStatements) {
+    await transaction.execute(statement);
   }
   return findTableWithOrphanRow(transaction);
 }

@@ -101,7 +101,7 @@ test('keeps a local time that daylight saving skips', async () => {
 
 test('stores nothing when a later batch fails', async () => {
   adapters.database.interceptStatements((_sql, parameters) => {
-    if (parameters?.includes('last')) {
+    if (String(parameters).includes('last')) {
       throw new Error('SQLITE_FULL');
     }
   });
