@@ -1,4 +1,5 @@
 import { listCategoriesByUsage } from '../../src/database/repositories/categoryUsage';
+import { listTransactionsInMinutes } from '../../src/database/repositories/csvTransactions';
 import { getDayTotals } from '../../src/database/repositories/history';
 import { listDeletedNotePage, listNotePage } from '../../src/database/repositories/notes';
 import { listBillReminders, listPastReminders } from '../../src/database/repositories/reminders';
@@ -47,6 +48,7 @@ test.each([
   ['day totals', 'transactionsByTime', () => getDayTotals(database, FILTER, { start: 0, end: 1 })],
   ['category usage', 'transactionsByPeriod', () => listCategoriesByUsage(database, 0)],
   ['bill payments', 'transactionsByBill', () => listBillReminders(database)],
+  ['possible duplicates', 'transactionsByTime', () => listTransactionsInMinutes(database, [0])],
   ['the fee of a transfer', 'transactionsByTransfer', () => findTransferFee(database, 'a')],
 ])('finds %s by a search of %s', async (_name, indexName, read) => {
   const steps = await listTransactionSteps(read);

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../../adapters/database';
 import { DAY_MS } from '../../domain/localTime';
 import type { LocalRange, TransactionFilter, TransactionSummary } from '../../types/transaction';
-import { selectRow } from '../sql';
+import { selectRow, type SqlFragment } from '../sql';
 import { buildFilterCondition } from './historyFilter';
 
 /** The sort key of a row. */
@@ -21,7 +21,7 @@ export interface FilterTotals extends PeriodTotals {
 export type DayTotals = Record<number, number>;
 
 // With a type filter the planner prefers transactionsByPeriod, which needs a table lookup per row.
-const TRANSACTIONS_BY_TIME = 'transactions t INDEXED BY transactionsByTime';
+export const TRANSACTIONS_BY_TIME = 'transactions t INDEXED BY transactionsByTime';
 
 /** A cursor splits the rows in two, and its own row belongs to the newer part. */
 const DIRECTIONS = {
@@ -31,14 +31,23 @@ const DIRECTIONS = {
 
 export type PageDirection = keyof typeof DIRECTIONS;
 
-/** Lists up to `pageSize` transactions on one side of `cursor`, nearest first. */
-export function listTransactionPage(
-  executor: SqlExecutor,
+/** Builds a SELECT of `TransactionSummary` rows from `source`, in which `t` is the transaction. */
+export function buildSummarySelect(source: string): string {
+  return `SELECT t.id, t.type, t.amount, t.localOccurredAt, t.occurredAt, t.note,
+      wallet.name AS walletName, toWallet.name AS toWalletName,
+      category.name AS categoryName, category.color AS categoryColor, category.icon AS categoryIcon
+    FROM ${source}
+    LEFT JOIN wallets wallet ON wallet.id = t.walletId
+    LEFT JOIN wallets toWallet ON toWallet.id = t.toWalletId
+    LEFT JOIN categories category ON category.id = t.categoryId`;
+}
+
+export function buildPageQuery(
   filter: TransactionFilter,
   cursor: HistoryCursor | null,
   pageSize: number,
-  direction: PageDirection = 'older',
-): Promise<TransactionSummary[]> {
+  direction: PageDirection,
+): SqlFragment {
   const { comparison, order } = DIRECTIONS[direction];
   const where = buildFilterCondition(
     filter,
@@ -47,18 +56,23 @@ export function listTransactionPage(
       parameters: [cursor.localOccurredAt, cursor.id],
     },
   );
-  return executor.execute(
-    `SELECT t.id, t.type, t.amount, t.localOccurredAt, t.occurredAt, t.note,
-       wallet.name AS walletName, toWallet.name AS toWalletName,
-       category.name AS categoryName, category.color AS categoryColor, category.icon AS categoryIcon
-     FROM ${TRANSACTIONS_BY_TIME}
-     LEFT JOIN wallets wallet ON wallet.id = t.walletId
-     LEFT JOIN wallets toWallet ON toWallet.id = t.toWalletId
-     LEFT JOIN categories category ON category.id = t.categoryId
-     WHERE ${where.sql}
-     ORDER BY t.localOccurredAt ${order}, t.id ${order} LIMIT ?`,
-    [...where.parameters, pageSize],
-  );
+  return {
+    sql: `${buildSummarySelect(TRANSACTIONS_BY_TIME)} WHERE ${where.sql}
+      ORDER BY t.localOccurredAt ${order}, t.id ${order} LIMIT ?`,
+    parameters: [...where.parameters, pageSize],
+  };
+}
+
+/** Lists up to `pageSize` transactions on one side of `cursor`, nearest first. */
+export function listTransactionPage(
+  executor: SqlExecutor,
+  filter: TransactionFilter,
+  cursor: HistoryCursor | null,
+  pageSize: number,
+  direction: PageDirection = 'older',
+): Promise<TransactionSummary[]> {
+  const { sql, parameters } = buildPageQuery(filter, cursor, pageSize, direction);
+  return executor.execute(sql, parameters);
 }
 
 export function getPeriodTotals(executor: SqlExecutor, range: LocalRange): Promise<PeriodTotals> {

@@ -52,6 +52,9 @@ function parseAbbreviatedAmount(text: string): number | null {
 /** Returns signed minor units: 0 for a cell without an amount, and null for one that is not a number. */
 export function parseAmountCell(cellText: string): number | null {
   const trimmedText = cellText.trim();
+  if (trimmedText === '') {
+    return 0;
+  }
   if (trimmedText.length > MAX_AMOUNT_TEXT_LENGTH) {
     return null;
   }

@@ -1,7 +1,7 @@
 import memoize from 'lodash-es/memoize';
 import type { CategoryKind } from '../../types/category';
 import type { CsvTransaction } from '../../types/csv';
-import { MINUTE_MS } from '../localTime';
+import { truncateToMinute } from '../localTime';
 import { toNameKey } from '../text';
 import { findStarterByName } from './newRecords';
 
@@ -23,7 +23,7 @@ export function createDuplicateMatcher(
   function getKey(transaction: CsvTransaction): string {
     const { type, categoryName } = transaction;
     return [
-      Math.floor(transaction.localOccurredAt / MINUTE_MS),
+      truncateToMinute(transaction.localOccurredAt),
       type,
       transaction.amount,
       getWalletKey(transaction.walletName),

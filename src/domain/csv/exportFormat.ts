@@ -1,5 +1,7 @@
+import memoize from 'lodash-es/memoize';
 import Papa from 'papaparse';
 import type { CsvSeparator, CsvTransaction } from '../../types/csv';
+import { DAY_MS } from '../localTime';
 import { MINOR_UNITS_PER_UNIT } from '../money';
 
 const COLUMN_NAMES = ['date', 'time', 'type', 'amount', 'wallet', 'to_wallet', 'category', 'note'];
@@ -31,12 +33,28 @@ export function unescapeText(text: string): string {
   );
 }
 
+function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+function formatTimeCell(localTimestamp: number): string {
+  const date = new Date(localTimestamp);
+  return `${formatTwoDigits(date.getUTCHours())}:${formatTwoDigits(date.getUTCMinutes())}`;
+}
+
+function formatTextCell(text: string | null, delimiter: string): string {
+  return Papa.unparse([[text]], {
+    delimiter,
+    escapeFormulae: FORMULA_START,
+    // Import trims unquoted cells, and Papa by itself quotes a surrounding space but not a tab.
+    quotes: text !== text?.trim(),
+  });
+}
+
 function formatAmountCell(amount: number, decimalSeparator: string): string {
   const hundredths = amount % MINOR_UNITS_PER_UNIT;
   const wholeText = String((amount - hundredths) / MINOR_UNITS_PER_UNIT);
-  return hundredths === 0
-    ? wholeText
-    : wholeText + decimalSeparator + String(hundredths).padStart(2, '0');
+  return hundredths === 0 ? wholeText : wholeText + decimalSeparator + formatTwoDigits(hundredths);
 }
 
 export function formatCsvHeader(separator: CsvSeparator): string {
@@ -46,25 +64,22 @@ export function formatCsvHeader(separator: CsvSeparator): string {
 /** Formats one or more transactions as complete lines. */
 export function formatCsvRows(transactions: CsvTransaction[], separator: CsvSeparator): string {
   const { delimiter, decimalSeparator } = DIALECTS[separator];
-  const rows = transactions.map(transaction => {
-    const isoText = new Date(transaction.localOccurredAt).toISOString();
-    return [
-      isoText.slice(0, 10),
-      isoText.slice(11, 16),
+  // Dates and names repeat, so each is formatted once. Only users' text can need quotes.
+  const formatDate = memoize((dayIndex: number) =>
+    new Date(dayIndex * DAY_MS).toISOString().slice(0, 10),
+  );
+  const formatName = memoize((name: string | null) => formatTextCell(name, delimiter));
+  const lines = transactions.map(transaction =>
+    [
+      formatDate(Math.floor(transaction.localOccurredAt / DAY_MS)),
+      formatTimeCell(transaction.localOccurredAt),
       transaction.type,
       formatAmountCell(transaction.amount, decimalSeparator),
-      transaction.walletName,
-      transaction.toWalletName,
-      transaction.categoryName,
-      transaction.note,
-    ];
-  });
-  const text = Papa.unparse(rows, {
-    delimiter,
-    newline: LINE_END,
-    escapeFormulae: FORMULA_START,
-    // Import trims unquoted cells, and Papa by itself quotes a surrounding space but not a tab.
-    quotes: (cell: string) => cell !== cell.trim(),
-  });
-  return escapeReplacementCharacters(text) + LINE_END;
+      formatName(transaction.walletName),
+      formatName(transaction.toWalletName),
+      formatName(transaction.categoryName),
+      formatTextCell(transaction.note, delimiter),
+    ].join(delimiter),
+  );
+  return escapeReplacementCharacters(lines.join(LINE_END)) + LINE_END;
 }

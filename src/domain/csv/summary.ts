@@ -12,7 +12,7 @@ type ImportSummary = Pick<
 >;
 
 /** Returns the whole days that `transactions` span, or null when there are none. */
-export function getSpannedRange(transactions: CsvTransaction[]): LocalRange | null {
+function getSpannedRange(transactions: CsvTransaction[]): LocalRange | null {
   let earliest = Infinity;
   let latest = -Infinity;
   for (const { localOccurredAt } of transactions) {

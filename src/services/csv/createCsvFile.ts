@@ -1,10 +1,12 @@
 import type { Adapters } from '../../adapters/Adapters';
 import type { TextFile } from '../../adapters/files';
+import { listExportPage } from '../../database/repositories/csvTransactions';
 import { formatCsvHeader, formatCsvRows } from '../../domain/csv/exportFormat';
 import { toLocalTimestamp } from '../../domain/localTime';
 import type { CsvSeparator } from '../../types/csv';
 import type { TransactionFilter } from '../../types/transaction';
-import { forEachTransactionPage } from './forEachTransactionPage';
+
+const PAGE_SIZE = 1000;
 
 /** Exports the transactions that match `filter`. `onRowCount` receives the number written so far. */
 export async function createCsvFile(
@@ -14,11 +16,13 @@ export async function createCsvFile(
 ): Promise<TextFile> {
   const textParts = [formatCsvHeader(separator)];
   let rowCount = 0;
-  await forEachTransactionPage(database, filter, page => {
+  let page = await listExportPage(database, filter, null, PAGE_SIZE);
+  while (page.length > 0) {
     textParts.push(formatCsvRows(page, separator));
     rowCount += page.length;
     onRowCount?.(rowCount);
-  });
+    page = await listExportPage(database, filter, page.at(-1) ?? null, PAGE_SIZE);
+  }
 
   const localDate = new Date(toLocalTimestamp(clock.getCurrentTime())).toISOString().slice(0, 10);
   return { name: `bekal-${localDate}.csv`, mimeType: 'text/csv', text: textParts.join('') };

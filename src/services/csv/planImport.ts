@@ -1,6 +1,7 @@
 import chunk from 'lodash-es/chunk';
 import type { SqlExecutor } from '../../adapters/database';
 import { listCategories } from '../../database/repositories/categories';
+import { listTransactionsInMinutes } from '../../database/repositories/csvTransactions';
 import { getFallbackCategoryName } from '../../database/repositories/fallbackCategories';
 import { listWallets } from '../../database/repositories/wallets';
 import { countColumns } from '../../domain/csv/columns';
@@ -8,7 +9,8 @@ import { createDuplicateMatcher, type DuplicateMatcher } from '../../domain/csv/
 import { parseRow, type ParsedRow } from '../../domain/csv/parseRow';
 import { fillDatesDown, pairTransfers, rejectUnclearRows } from '../../domain/csv/relatedRows';
 import { listShortenedText, shortenTransactionText } from '../../domain/csv/shortenText';
-import { getSpannedRange, summarizeImport } from '../../domain/csv/summary';
+import { summarizeImport } from '../../domain/csv/summary';
+import { truncateToMinute } from '../../domain/localTime';
 import type {
   CsvTable,
   CsvTransaction,
@@ -19,9 +21,11 @@ import type {
 } from '../../types/csv';
 import type { ProgressListener } from '../../types/progress';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
-import { forEachTransactionPage } from './forEachTransactionPage';
 
 const BATCH_SIZE = 2000;
+
+/** Smaller than a batch, because all the rows of a day that have no time share one minute. */
+const MINUTES_PER_QUERY = 500;
 
 /** The part of the progress that parsing takes. The duplicate check takes the rest. */
 const PARSING_FRACTION = 0.7;
@@ -82,9 +86,10 @@ async function loadDuplicateMatcher(
     income: await getFallbackCategoryName(executor, 'income'),
     expense: await getFallbackCategoryName(executor, 'expense'),
   });
-  const range = getSpannedRange(rows.map(row => row.transaction));
-  if (range !== null) {
-    await forEachTransactionPage(executor, { range }, page => page.forEach(matcher.addStored));
+  const minuteStarts = new Set(rows.map(row => truncateToMinute(row.transaction.localOccurredAt)));
+  for (const batch of chunk([...minuteStarts], MINUTES_PER_QUERY)) {
+    const storedTransactions = await listTransactionsInMinutes(executor, batch);
+    storedTransactions.forEach(matcher.addStored);
   }
   return matcher;
 }
