@@ -74,7 +74,7 @@ export interface ImportOptions {
   isDateFilledDown: boolean;
   /** Overrides the detected order. */
   dateOrder?: DateOrder;
-  /** The year of dates that state none. */
+  /** The year of the first date that states none. */
   year?: number;
   /** Overrides the detected type of a positive amount in a row that states no type. */
   positiveType?: CategoryKind;
@@ -87,10 +87,16 @@ export interface Convention<Value> {
   exampleText: string;
 }
 
+/** `value` is the year of `exampleText`. */
+export interface YearConvention extends Convention<number> {
+  /** The year of each yearless date minus `value`, which is not 0 across New Year. */
+  offsetsByCellText: Map<string, number>;
+}
+
 /** Each convention is null when no row depends on it. */
 export interface FileConventions {
   dateOrder: Convention<DateOrder> | null;
-  year: Convention<number> | null;
+  year: YearConvention | null;
   positiveType: Convention<CategoryKind> | null;
 }
 
@@ -100,6 +106,7 @@ export type SkipCause =
   | 'truncatedRow'
   | 'missingDate'
   | 'invalidDate'
+  | 'unknownYear'
   | 'invalidTime'
   | 'missingAmount'
   | 'invalidAmount'

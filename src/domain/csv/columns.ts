@@ -50,6 +50,10 @@ export function getCell({ cells }: CsvRecord, columnIndex: number | undefined): 
   return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
 }
 
+export function listCells({ records }: CsvTable, columnIndex: number | undefined): string[] {
+  return records.map(record => getCell(record, columnIndex));
+}
+
 /** Drops a unit, as in "Jumlah (Rp)". */
 function toColumnKeyword(columnName: string): string {
   return toKeyword(columnName.replace(/[([].*| rp\.?$/i, ''));

@@ -5,29 +5,32 @@ import type {
   DateOrder,
   FileConventions,
   ImportOptions,
+  YearConvention,
 } from '../../types/csv';
-import { DAY_MS } from '../localTime';
 import { findMarkedType, parseAmountCell } from './amounts';
-import { getCell } from './columns';
-import { parseDateTime } from './dates';
+import { listCells } from './columns';
+import { extractDateText, parseYearlessDate } from './dates';
+import { inferYearOffsets } from './yearOffsets';
 
 const MONTH_COUNT = 12;
-const HALF_YEAR_MS = 183 * DAY_MS;
-const LEAP_YEAR = 2000;
 const NUMERIC_DATE_IN_CELL = /^\D*((\d{1,2})[-/.](\d{1,2})(?:[-/.]\d{2,4}|$))/;
-const YEARLESS_DATE = /^\D*\d{1,2}(?:[-/.]\d{1,2}|[-/.\s]*[a-z]+)$/i;
 const NEGATIVE_MARK = /[-−–(]/;
+
+interface DateCell {
+  cellText: string;
+  dateText: string;
+}
 
 /** The order is decided when some date allows only one order and no date allows only the other. */
 function detectDateOrder(
-  { records }: CsvTable,
-  { mapping, dateOrder }: ImportOptions,
+  dateCells: DateCell[],
+  { dateOrder }: ImportOptions,
 ): Convention<DateOrder> | null {
   const provenOrders = new Set<DateOrder>();
   let ambiguousText: string | undefined;
   let provingText: string | undefined;
-  for (const record of records) {
-    const match = NUMERIC_DATE_IN_CELL.exec(getCell(record, mapping.date));
+  for (const { dateText } of dateCells) {
+    const match = NUMERIC_DATE_IN_CELL.exec(dateText);
     const first = Number(match?.[2]);
     const second = Number(match?.[3]);
     if (match === null || first === second || Math.min(first, second) > MONTH_COUNT) {
@@ -48,33 +51,37 @@ function detectDateOrder(
 
 /** A spreadsheet saves a typed "25/12" as it displays it, which is without the year. */
 function detectYear(
-  { records }: CsvTable,
-  { mapping, year }: ImportOptions,
+  dateCells: DateCell[],
+  { year }: ImportOptions,
   dateOrder: DateOrder,
-): Convention<number> | null {
-  const dateTexts = records
-    .map(record => getCell(record, mapping.date))
-    .filter(text => /\d/.test(text));
-  const yearlessTexts = dateTexts.filter(text => YEARLESS_DATE.test(text));
-  const dates = yearlessTexts.flatMap(text => parseDateTime(text, dateOrder, LEAP_YEAR) ?? []);
-  // A jump such as December to January may start another year, and then no single answer is right.
-  const hasJump = dates.some(
-    (date, index) => Math.abs(date - (dates[index - 1] ?? date)) > HALF_YEAR_MS,
-  );
-  return dates.length > dateTexts.length / 2 && !hasJump
-    ? { value: year ?? null, exampleText: yearlessTexts[0] ?? '' }
-    : null;
+): YearConvention | null {
+  const yearlessCells = dateCells.flatMap(({ cellText, dateText }) => {
+    const date = parseYearlessDate(dateText, dateOrder);
+    return date === null ? [] : { cellText, date };
+  });
+  const dateCount = dateCells.filter(({ cellText }) => /\d/.test(cellText)).length;
+  const offsets = inferYearOffsets(yearlessCells.map(({ date }) => date));
+  if (yearlessCells.length <= dateCount / 2 || offsets === null) {
+    return null;
+  }
+  return {
+    value: year ?? null,
+    exampleText: yearlessCells[0]?.cellText ?? '',
+    offsetsByCellText: new Map(
+      yearlessCells.map(({ cellText }, index) => [cellText, offsets[index] ?? 0]),
+    ),
+  };
 }
 
 /** Beside negative amounts, positive ones are income. Alone, they are as likely a list of expenses. */
 function detectPositiveType(
-  { records }: CsvTable,
+  table: CsvTable,
   { mapping, positiveType }: ImportOptions,
 ): Convention<CategoryKind> | null {
   if ((mapping.type ?? mapping.income ?? mapping.expense) !== undefined) {
     return null;
   }
-  const amountTexts = records.map(record => getCell(record, mapping.amount));
+  const amountTexts = listCells(table, mapping.amount);
   const exampleText = amountTexts.find(text => !findMarkedType(text) && parseAmountCell(text));
   const hasNegativeAmount = amountTexts.some(
     text => NEGATIVE_MARK.test(text) && (parseAmountCell(text) ?? 0) < 0,
@@ -86,10 +93,14 @@ function detectPositiveType(
 
 /** Decides the file-wide conventions from the user's answers in `options`, or else from the rows. */
 export function detectConventions(table: CsvTable, options: ImportOptions): FileConventions {
-  const dateOrder = detectDateOrder(table, options);
+  const dateCells = listCells(table, options.mapping.date).map(cellText => ({
+    cellText,
+    dateText: extractDateText(cellText),
+  }));
+  const dateOrder = detectDateOrder(dateCells, options);
   return {
     dateOrder,
-    year: detectYear(table, options, dateOrder?.value ?? 'dayFirst'),
+    year: detectYear(dateCells, options, dateOrder?.value ?? 'dayFirst'),
     positiveType: detectPositiveType(table, options),
   };
 }

@@ -29,7 +29,16 @@ const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const COMPACT_DATE = /^(20\d{2})(\d{2})(\d{2})$/;
 const YEAR_LAST_DATE = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})$/;
 const DAY_THEN_MONTH_NAME = /^(\d{1,2})(?:st|nd|rd|th)?[-/.\s]*([a-z]+)[-/.,'’\s]*(\d{4}|\d{2})$/;
-const MONTH_NAME_THEN_DAY = /^([a-z]+)[-.\s]+(\d{1,2})(?:st|nd|rd|th)?[-,\s]+(\d{4})$/;
+const MONTH_NAME_THEN_DAY = /^([a-z]+)[-.\s]+(\d{1,2})(?:st|nd|rd|th)?[-/,\s]+(\d{4})$/;
+const YEAR_THEN_MONTH_NAME = /^(\d{4})[-/.,\s]*([a-z]+)[-/.\s]*(\d{1,2})$/;
+
+/** "25 12 2026" and "25 - 12 - 2026". The separators must be equal: "25/12 10" ends in an hour. */
+const SPACED_NUMERIC_DATE = /^\d+( ?[-/.]? )\d+(?:\1\d+)?$/;
+
+/** "25/12", "25-Dec" and "Dec 25", but not "Dec-25", which is a spreadsheet's December 2025. */
+const YEARLESS_DATE =
+  /^(?:\d{1,2}[-/.]\d{1,2}|\d{1,2}(?:st|nd|rd|th)?[-/.\s]*[a-z]+|[a-z]+\.? \d{1,2}(?:st|nd|rd|th)?)$/;
+const LEAP_YEAR = 2000;
 
 /** Days since 30 December 1899, as a spreadsheet saves an unformatted date. Covers 1982 to 2064. */
 const SERIAL_DATE = /^[3-5]\d{4}(?:[.,]\d+)?$/;
@@ -52,11 +61,18 @@ function splitDateTime(text: string): DateTimeParts {
   // Banks put an apostrophe before a date, to keep spreadsheets from converting it.
   const dateTimeText = text.trim().toLowerCase().replace(/^'/, '').replace(WEEKDAY_PREFIX, '');
   const match = TIME_SUFFIX.exec(dateTimeText);
+  const dateText = dateTimeText.slice(0, match?.index).trimEnd().replace(/\s+/g, ' ');
+  const spacedSeparator = SPACED_NUMERIC_DATE.exec(dateText)?.[1];
   return {
-    dateText: dateTimeText.slice(0, match?.index).trimEnd(),
+    dateText: spacedSeparator ? dateText.replaceAll(spacedSeparator, '/') : dateText,
     timeText: match?.[1] ?? '',
     isUtc: UTC_ZONE.test(match?.[2] ?? ''),
   };
+}
+
+/** Returns the date in `text` without its weekday and time, in lower case. */
+export function extractDateText(text: string): string {
+  return splitDateTime(text).dateText;
 }
 
 function buildDate(yearText = '', month = NaN, dayText = ''): number | null {
@@ -78,7 +94,9 @@ function parseDate(dateText: string, dateOrder: DateOrder): number | null {
       ? buildDate(match[3], Number(match[2]), match[1])
       : buildDate(match[3], Number(match[1]), match[2]);
   }
-  match = DAY_THEN_MONTH_NAME.exec(dateText.replace(MONTH_NAME_THEN_DAY, '$2 $1 $3'));
+  match = DAY_THEN_MONTH_NAME.exec(
+    dateText.replace(MONTH_NAME_THEN_DAY, '$2 $1 $3').replace(YEAR_THEN_MONTH_NAME, '$3 $2 $1'),
+  );
   if (match) {
     return buildDate(match[3], MONTH_NUMBERS.get(match[2] ?? ''), match[1]);
   }
@@ -87,6 +105,15 @@ function parseDate(dateText: string, dateOrder: DateOrder): number | null {
     return SERIAL_EPOCH + Math.round((dayCount * DAY_MS) / 1000) * 1000;
   }
   return null;
+}
+
+/** Parses a result of `extractDateText` that has only a day and a month, as a date in `year`. */
+export function parseYearlessDate(
+  dateText: string,
+  dateOrder: DateOrder,
+  year = LEAP_YEAR,
+): number | null {
+  return YEARLESS_DATE.test(dateText) ? parseDate(`${dateText}/${year}`, dateOrder) : null;
 }
 
 /** Returns milliseconds since midnight: 0 for blank text, and null for text that is not a time. */
@@ -116,7 +143,7 @@ export function parseDateTime(
   const { dateText, timeText, isUtc } = splitDateTime(text);
   const date =
     parseDate(dateText, dateOrder) ??
-    (defaultYear ? parseDate(`${dateText}/${defaultYear}`, dateOrder) : null);
+    (defaultYear ? parseYearlessDate(dateText, dateOrder, defaultYear) : null);
   const time = parseTime(timeText);
   if (date === null || time === null) {
     return null;

@@ -4,13 +4,14 @@ import { parseAmountCell } from './amounts';
 import {
   AMBIGUOUS_AMOUNT_NAMES,
   getCell,
+  listCells,
   getSampleRecords,
   listColumnIndexes,
   listSampleCells,
   matchColumnNames,
   remapColumn,
 } from './columns';
-import { findTypeLabel } from './keywords';
+import { findSignLabel, findTypeLabel } from './keywords';
 
 const QUANTITY_NAMES = 'qty, quantity, jumlah, jml, banyak, banyaknya, kuantitas';
 
@@ -72,16 +73,29 @@ function correctAmountColumn(table: CsvTable, mapping: ColumnMapping): ColumnMap
       };
 }
 
+/** Without any plus, the dashes of a column may only be blanks. */
+function isSignColumn(table: CsvTable, columnIndex: number | undefined): boolean {
+  return (
+    isMajority(listSampleCells(table, columnIndex), findSignLabel) &&
+    listCells(table, columnIndex).some(cell => findSignLabel(cell) === 'income')
+  );
+}
+
 /** "Jenis" often holds categories, and the types may be under "Status", "Kategori" or no name. */
 function correctTypeColumn(table: CsvTable, mapping: ColumnMapping): ColumnMapping {
   const { type: namedIndex, ...otherFields } = mapping;
-  if (isMajority(listSampleCells(table, namedIndex), findTypeLabel)) {
+  if (
+    isMajority(listSampleCells(table, namedIndex), findTypeLabel) ||
+    isSignColumn(table, namedIndex)
+  ) {
     return mapping;
   }
   const typeIndex = table.columnNames.findIndex((name, index) => {
     const labels = listSampleCells(table, index).map(findTypeLabel);
     const hasBothTypes = labels.includes('income') && labels.includes('expense');
-    return hasBothTypes && isMajority(labels, Boolean) && !PAYMENT_METHOD_NAME.test(name);
+    const isWordColumn =
+      hasBothTypes && isMajority(labels, Boolean) && !PAYMENT_METHOD_NAME.test(name);
+    return isWordColumn || isSignColumn(table, index);
   });
   return {
     category: namedIndex,

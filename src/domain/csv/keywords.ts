@@ -31,6 +31,19 @@ export function findTypeLabel(text: string): TypeLabel | undefined {
   return TYPE_LABELS.get(toKeyword(text));
 }
 
+/** Reads a type cell that is only a sign. An apostrophe before it is a spreadsheet's escape. */
+export function findSignLabel(text: string): 'income' | 'expense' | undefined {
+  if (/^['(]?\+\)?$/.test(text)) {
+    return 'income';
+  }
+  return /^['(]?[-−–]\)?$/.test(text) ? 'expense' : undefined;
+}
+
+/** Signs are types only in a column without words for them: beside "Masuk", a dash is a blank. */
+export function hasDirectionWord(cells: string[]): boolean {
+  return cells.some(cell => findTypeLabel(cell) !== undefined && !isTransferLabel(cell));
+}
+
 export function isTransferLabel(text: string): boolean {
   const label = findTypeLabel(text);
   return label === 'transfer' || label === 'incomingTransfer' || label === 'outgoingTransfer';

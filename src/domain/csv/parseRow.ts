@@ -9,20 +9,19 @@ import type {
 } from '../../types/csv';
 import type { TransactionType } from '../../types/transaction';
 import { MAX_WALLET_NAME_LENGTH } from '../limits';
-import { getDayRange } from '../localTime';
 import { findCurrencyLabel, toCurrencyCode } from '../money';
 import { toNameKey } from '../text';
 import { findMarkedType, readAmount, type AmountCell } from './amounts';
 import { getCell } from './columns';
-import { parseDateTime, parseTime } from './dates';
 import { unescapeText } from './exportFormat';
 import {
+  findSignLabel,
   findTypeLabel,
   isExactSummaryLabel,
-  isSummaryLabel,
   isTransferLabel,
   type TypeLabel,
 } from './keywords';
+import { readTimestamp } from './readTimestamp';
 import { isLongerThan } from './shortenText';
 
 const LABEL_TYPES: Record<TypeLabel, TransactionType> = {
@@ -36,6 +35,8 @@ const OPPOSITE_TYPES: Record<CategoryKind, CategoryKind> = { income: 'expense', 
 
 interface RowContext {
   columnCount: number;
+  /** Whether "+" and "-" in the type column mean income and expense. */
+  canTypeBeSign: boolean;
   options: ImportOptions;
   conventions: FileConventions;
 }
@@ -49,23 +50,9 @@ export interface ParsedRow {
   isTransferSide: boolean;
 }
 
-function readTimestamp(record: CsvRecord, { options, conventions }: RowContext): number | RowIssue {
-  const dateText = getCell(record, options.mapping.date);
-  const { dateOrder, year } = conventions;
-  const timestamp = parseDateTime(dateText, dateOrder?.value ?? 'dayFirst', year?.value);
-  if (timestamp === null) {
-    return record.cells.some(isSummaryLabel)
-      ? { record, cause: 'summaryRow' }
-      : { record, cause: dateText ? 'invalidDate' : 'missingDate', cellText: dateText };
-  }
-  const timeText = getCell(record, options.mapping.time);
-  if (timeText === '') {
-    return timestamp;
-  }
-  const time = parseTime(timeText);
-  return time === null
-    ? { record, cause: 'invalidTime', cellText: timeText }
-    : getDayRange(timestamp).start + time;
+function readTypeText(record: CsvRecord, { options, canTypeBeSign }: RowContext): string {
+  const text = getCell(record, options.mapping.type);
+  return canTypeBeSign ? (findSignLabel(text) ?? text) : text;
 }
 
 function findType(
@@ -114,7 +101,7 @@ export function parseRow(record: CsvRecord, context: RowContext): ParsedRow | Ro
     return { record, cause: 'truncatedRow' };
   }
 
-  const localOccurredAt = readTimestamp(record, context);
+  const localOccurredAt = readTimestamp(record, mapping, conventions);
   if (typeof localOccurredAt !== 'number') {
     return localOccurredAt;
   }
@@ -142,7 +129,7 @@ export function parseRow(record: CsvRecord, context: RowContext): ParsedRow | Ro
     return { record, cause: 'sameWallet' };
   }
 
-  const typeText = getCell(record, mapping.type);
+  const typeText = readTypeText(record, context);
   const type = toWalletName === null ? findType(typeText, amountCell, conventions) : 'transfer';
   if (type === null) {
     return { record, cause: 'unknownType' };

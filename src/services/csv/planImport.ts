@@ -4,8 +4,9 @@ import { listCategories } from '../../database/repositories/categories';
 import { listTransactionsInMinutes } from '../../database/repositories/csvTransactions';
 import { getFallbackCategoryName } from '../../database/repositories/fallbackCategories';
 import { listWallets } from '../../database/repositories/wallets';
-import { countColumns } from '../../domain/csv/columns';
+import { countColumns, listCells } from '../../domain/csv/columns';
 import { createDuplicateMatcher, type DuplicateMatcher } from '../../domain/csv/duplicates';
+import { hasDirectionWord } from '../../domain/csv/keywords';
 import { parseRow, type ParsedRow } from '../../domain/csv/parseRow';
 import { fillDatesDown, pairTransfers, rejectUnclearRows } from '../../domain/csv/relatedRows';
 import { listShortenedText, shortenTransactionText } from '../../domain/csv/shortenText';
@@ -54,7 +55,12 @@ async function parseRows(
   { table, options, conventions }: ImportRequest,
   onProgress: ProgressListener,
 ): Promise<{ rows: ParsedRow[]; skippedRows: RowIssue[] }> {
-  const context = { columnCount: countColumns(table), options, conventions };
+  const context = {
+    columnCount: countColumns(table),
+    canTypeBeSign: !hasDirectionWord(listCells(table, options.mapping.type)),
+    options,
+    conventions,
+  };
   const parsedRows: ParsedRow[] = [];
   const parseIssues: RowIssue[] = [];
   await forEachInBatches(

@@ -132,6 +132,7 @@ export const csv = {
     truncatedRow: 'The file ends in the middle of this row',
     missingDate: 'No date',
     invalidDate: '“{{text}}” is not a date with a day, month and year',
+    unknownYear: '“{{text}}” has no year, and the other rows do not show which one',
     invalidTime: '“{{text}}” is not a time',
     missingAmount: 'No amount, or an amount of 0',
     invalidAmount: '“{{text}}” is not an amount',

@@ -136,6 +136,7 @@ export const csv: typeof en.csv = {
     truncatedRow: 'File terputus di tengah baris ini',
     missingDate: 'Tidak ada tanggal',
     invalidDate: '“{{text}}” bukan tanggal yang lengkap dengan bulan dan tahun',
+    unknownYear: 'Tahun untuk “{{text}}” tidak tertulis, dan tidak bisa dipastikan dari baris lain',
     invalidTime: '“{{text}}” bukan jam',
     missingAmount: 'Jumlahnya kosong atau 0',
     invalidAmount: '“{{text}}” bukan jumlah uang',
