@@ -1,9 +1,10 @@
+import mapValues from 'lodash-es/mapValues';
 import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
+  createThemedStyles,
   fonts,
   typography,
-  useTheme,
   type ColorToken,
   type FontWeight,
   type TextVariant,
@@ -28,14 +29,15 @@ export const Text = memo(function TextView({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...props}
       style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fonts[weight] },
+        styles[variant],
+        colorStyles[color],
+        weight && styles[weight],
+        align && styles[align],
         isNumeric && styles.numeric,
         style,
       ]}
@@ -43,6 +45,13 @@ export const Text = memo(function TextView({
   );
 });
 
+const useColorStyles = createThemedStyles(colors => mapValues(colors, color => ({ color })));
+
 const styles = StyleSheet.create({
+  ...typography,
+  ...mapValues(fonts, fontFamily => ({ fontFamily })),
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   numeric: { fontVariant: ['tabular-nums'] },
 });
