@@ -1,13 +1,18 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { createThemedStyles, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { useRowCollapse } from './useRowCollapse';
-
-const DELETE_THRESHOLD = 96;
+import { useSwipeLeft } from './useSwipeLeft';
 
 interface SwipeToDeleteProps {
   /** Id of the record. FlashList recycles rows, so the swipe resets when it changes. */
@@ -26,52 +31,38 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
   const { rowProps, collapseRow } = useRowCollapse(recordId);
-  const [draggedRecordId, setDraggedRecordId] = useState<string | null>(null);
-  const isDragged = draggedRecordId === recordId;
-
-  useEffect(() => swipeableRef.current?.reset(), [recordId]);
-
-  async function handleSwipeEnd(): Promise<void> {
-    await collapseRow(onDelete);
-    // The row is still listed when the deletion failed.
-    swipeableRef.current?.close();
-  }
+  const { gesture, offsetStyle, isDisplaced } = useSwipeLeft(recordId, () => collapseRow(onDelete));
 
   return (
     <Animated.View {...rowProps}>
-      <Swipeable
-        ref={swipeableRef}
-        rightThreshold={DELETE_THRESHOLD}
-        onSwipeableOpenStartDrag={() => setDraggedRecordId(recordId)}
-        onSwipeableWillOpen={handleSwipeEnd}
-        onSwipeableClose={() => setDraggedRecordId(null)}
-        containerStyle={style}
-        childrenContainerStyle={styles.row}
-        renderRightActions={() => (
-          <View style={[styles.action, isDragged && styles.visibleAction]}>
-            {isDragged && <Icon name="trash" size={22} color="onDanger" />}
-          </View>
-        )}
-      >
-        {children({
-          accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
-          onAccessibilityAction: () => onDelete(),
-        })}
-      </Swipeable>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View style={[styles.frame, style]}>
+          {isDisplaced && (
+            <View style={styles.action}>
+              <Icon name="trash" size={22} color="onDanger" />
+            </View>
+          )}
+          <Animated.View style={[styles.row, offsetStyle]}>
+            {children({
+              accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
+              onAccessibilityAction: () => onDelete(),
+            })}
+          </Animated.View>
+        </View>
+      </GestureDetector>
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  frame: { overflow: 'hidden' },
   row: { backgroundColor: colors.surface },
   action: {
-    flex: 1,
+    ...StyleSheet.absoluteFill,
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: spacing.xxl,
+    backgroundColor: colors.danger,
   },
-  // Behind a row at rest, the colour would show in the antialiased edge of each rounded corner.
-  visibleAction: { backgroundColor: colors.danger },
 }));
