@@ -22,8 +22,16 @@ export async function runAndFlush(callback) {
 
 /** Renders the whole app under fake timers, and returns its adapters. */
 export async function renderApp(adapters = createFakeAdapters()) {
-  // React and Testing Library schedule their own flushes through these three.
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  // React and Testing Library schedule their own flushes through the first three.
+  jest.useFakeTimers({
+    doNotFake: [
+      'nextTick',
+      'queueMicrotask',
+      'setImmediate',
+      'requestIdleCallback',
+      'cancelIdleCallback',
+    ],
+  });
   const App = createApp(adapters);
   render(<App />);
   await flushFrames();

@@ -16,6 +16,10 @@ setUpTests();
 // Hermes has no Intl.PluralRules.
 delete Intl.PluralRules;
 
+// The Jest preset omits these two globals. Here an idle period begins after one second.
+global.requestIdleCallback = callback => setTimeout(callback, 1000);
+global.cancelIdleCallback = timer => clearTimeout(timer);
+
 let consoleMessages = [];
 
 beforeEach(() => {

@@ -5,11 +5,18 @@ import { startForegroundTimer } from './startForegroundTimer';
 
 /**
  * Returns the current instant. It is refreshed on resume and at each local multiple of
- * `intervalMs`, such as every minute or every midnight. No timer runs in the background.
+ * `intervalMs`, such as every minute or every midnight. No timer runs in the background or while
+ * `isPaused`.
  */
-export function useCurrentTime(intervalMs: number): number {
+export function useCurrentTime(intervalMs: number, isPaused = false): number {
   const { clock, lifecycle } = useAdapters();
   const [currentTime, setCurrentTime] = useState(clock.getCurrentTime);
+  const [wasPaused, setWasPaused] = useState(isPaused);
+
+  if (isPaused !== wasPaused) {
+    setWasPaused(isPaused);
+    setCurrentTime(clock.getCurrentTime());
+  }
 
   useEffect(() => {
     function getDelayMs(): number {
@@ -18,10 +25,10 @@ export function useCurrentTime(intervalMs: number): number {
       return remainingMs > 2 * HOUR_MS ? remainingMs - HOUR_MS : remainingMs;
     }
 
-    return startForegroundTimer(lifecycle, getDelayMs, () =>
-      setCurrentTime(clock.getCurrentTime()),
-    );
-  }, [clock, lifecycle, intervalMs]);
+    return isPaused
+      ? undefined
+      : startForegroundTimer(lifecycle, getDelayMs, () => setCurrentTime(clock.getCurrentTime()));
+  }, [clock, lifecycle, intervalMs, isPaused]);
 
   return currentTime;
 }

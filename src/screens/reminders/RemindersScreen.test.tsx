@@ -60,6 +60,27 @@ test('counts down to the next enabled reminder', async () => {
   expect(getButton('Next, in 5 h 18 min: Dentist')).toBeOnTheScreen();
 });
 
+describe('the countdown on a hidden tab', () => {
+  beforeEach(async () => {
+    await createReminder(adapters, { fireAt: Date.parse('2027-01-08T15:00') });
+    await renderList();
+    await selectTab('Notes');
+    await advanceClock(adapters, 10 * MINUTE_MS);
+  });
+
+  test('is paused', () => {
+    const options = { includeHiddenElements: true };
+
+    expect(screen.getByText('Next, in 5 h 19 min', options)).toBeOnTheScreen();
+  });
+
+  test('is current when the tab is selected again', async () => {
+    await selectTab('Reminders');
+
+    expect(getButton('Next, in 5 h 9 min: Dentist')).toBeOnTheScreen();
+  });
+});
+
 describe('a bill that was paid early', () => {
   async function createPaidBill(repeat) {
     const { id } = await createBillReminder(adapters, { repeat });

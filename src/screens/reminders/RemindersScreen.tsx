@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QueryFallback } from '../../components/layout/QueryFallback';
@@ -7,13 +7,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { MINUTE_MS } from '../../domain/localTime';
-import { hasNextNotification } from '../../domain/notifyTimes';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { baseApi } from '../../state/api/baseApi';
 import { useGetNotificationStatusQuery } from '../../state/api/notificationsApi';
 import { useGetReminderOverviewQuery, type ReminderOverview } from '../../state/api/remindersApi';
-import { useAppDispatch } from '../../state/hooks';
 import { spacing } from '../../theme';
 import { NextReminderPanel } from './components/NextReminderPanel';
 import { ReminderList } from './components/ReminderList';
@@ -57,19 +52,8 @@ function ListHeader({ upcoming }: Pick<ReminderOverview, 'upcoming'>): ReactElem
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const now = useCurrentTime(MINUTE_MS);
   const overviewQuery = useGetReminderOverviewQuery();
   const overview = overviewQuery.data;
-  const nextReminder = overview?.upcoming.find(hasNextNotification);
-  const earliestTime = overview?.upcoming[0]?.notifyAt ?? Infinity;
-
-  // The time of a disabled or delayed reminder passes without a delivery event.
-  useEffect(() => {
-    if (earliestTime <= now) {
-      dispatch(baseApi.util.invalidateTags(['Reminder']));
-    }
-  }, [dispatch, earliestTime, now]);
 
   const openEditor = useCallback(
     (reminderId: string) => navigation.navigate('ReminderEditor', { reminderId }),
@@ -99,9 +83,7 @@ export function RemindersScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t('app.tabs.Reminders')}>
-        {nextReminder && (
-          <NextReminderPanel reminder={nextReminder} now={now} onPress={openEditor} />
-        )}
+        {overview && <NextReminderPanel upcoming={overview.upcoming} onPress={openEditor} />}
       </TabHeader>
       {renderContent()}
     </Screen>

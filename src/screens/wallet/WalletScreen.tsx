@@ -17,6 +17,7 @@ import { useListWalletBalancesQuery } from '../../state/api/walletsApi';
 import { useSettings } from '../../state/hooks';
 import { BackupPrompt } from '../backup/components/BackupPrompt';
 import { UpcomingBills } from '../reminders/components/UpcomingBills';
+import { useEditorPrefetch } from '../transactions/hooks/useEditorPrefetch';
 import { AmountMaskScope } from './components/AmountMaskScope';
 import { LatestTransactions } from './components/LatestTransactions';
 import { MonthSummary } from './components/MonthSummary';
@@ -35,6 +36,7 @@ export function WalletScreen(): ReactElement {
   const transactionsQuery = useListLatestTransactionsQuery();
   const queries = [walletsQuery, totalsQuery, transactionsQuery];
   const hasError = queries.some(query => query.isError);
+  useEditorPrefetch();
 
   // In a short window the month scrolls with the content, which the header would otherwise crowd out.
   const isMonthOnHeader = !useIsShortWindow();

@@ -6,6 +6,7 @@ import { createThemedStyles, radii, shadows, spacing } from '../../../theme';
 import type { TabName } from '../../../types/navigation';
 import { PrimaryActionButton } from './PrimaryActionButton';
 import { TabButton } from './TabButton';
+import { TabPreloader } from './TabPreloader';
 
 const BAR_HEIGHT = 64;
 
@@ -34,6 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         {buttons.slice(2)}
       </View>
       <PrimaryActionButton tab={selectedTab} />
+      <TabPreloader navigation={navigation} />
     </View>
   );
 }

@@ -5,23 +5,29 @@ import { HeaderPanel } from '../../../components/layout/HeaderPanel';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { hasNextNotification } from '../../../domain/notifyTimes';
 import { COMPACT_FONT_SCALE, spacing, useTheme } from '../../../theme';
 import type { ListedReminder } from '../../../types/reminder';
+import { useReminderClock } from '../hooks/useReminderClock';
 import { formatCountdown } from '../reminderLabels';
 
 interface NextReminderPanelProps {
-  reminder: ListedReminder;
-  now: number;
+  upcoming: ListedReminder[];
   onPress(id: string): void;
 }
 
+/** Counts down to the next notification. It renders nothing without one. */
 export function NextReminderPanel({
-  reminder,
-  now,
+  upcoming,
   onPress,
-}: NextReminderPanelProps): ReactElement {
+}: NextReminderPanelProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const now = useReminderClock(upcoming);
+  const reminder = upcoming.find(hasNextNotification);
+  if (!reminder) {
+    return null;
+  }
   const caption = t('reminders.next', { duration: formatCountdown(reminder.notifyAt, now, t) });
   return (
     <Touchable label={`${caption}: ${reminder.title}`} onPress={() => onPress(reminder.id)}>
