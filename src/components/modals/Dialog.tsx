@@ -29,16 +29,19 @@ export function Dialog({
   isDestructive,
   onConfirm,
   children,
-}: DialogProps): ReactElement {
+}: DialogProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { rootProps, motionProps } = useOverlay(isOpen);
+  const { hasOpened, rootProps, motionProps } = useOverlay(isOpen);
 
   function handleConfirm(): void {
     onClose();
     onConfirm();
   }
 
+  if (!hasOpened) {
+    return null;
+  }
   return (
     <AlertDialog {...rootProps} isOpen={isOpen} onClose={onClose}>
       <AlertDialogBackdrop {...motionProps} />

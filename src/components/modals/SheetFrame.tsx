@@ -35,10 +35,10 @@ export function SheetFrame({
   heading,
   isDraggable,
   children,
-}: SheetFrameProps): ReactElement {
+}: SheetFrameProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isActive, rootProps, motionProps } = useOverlay(isOpen);
+  const { hasOpened, isActive, rootProps, motionProps } = useOverlay(isOpen);
 
   useEffect(() => {
     if (isOpen) {
@@ -47,6 +47,9 @@ export function SheetFrame({
     }
   }, [isOpen]);
 
+  if (!hasOpened) {
+    return null;
+  }
   return (
     <Actionsheet {...rootProps} isOpen={isOpen} trapFocus={isActive} onClose={onClose}>
       <ActionsheetBackdrop {...motionProps} />

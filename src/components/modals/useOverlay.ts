@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { useAnimationDuration } from '../../hooks/useAnimationDuration';
 import { useCoverBackground } from './ModalBackground';
@@ -10,6 +10,8 @@ export interface OverlayProps {
 }
 
 interface Overlay {
+  /** False until the first opening. A closed gluestack overlay would slow the opening of its screen. */
+  hasOpened: boolean;
   isActive: boolean;
   /** Makes the overlay inert during its exit animation and while another screen covers its own. */
   rootProps: {
@@ -45,7 +47,13 @@ export function useOverlay(isOpen: boolean): Overlay {
   const isActive = isOpen && isOwnerFocused;
   useCoverBackground(isActive);
 
+  const [hasOpened, setHasOpened] = useState(isOpen);
+  if (isOpen && !hasOpened) {
+    setHasOpened(true);
+  }
+
   return {
+    hasOpened,
     isActive,
     rootProps: {
       'aria-hidden': !isActive,
