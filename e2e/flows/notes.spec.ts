@@ -33,6 +33,16 @@ test('a swiped note returns with Undo', async ({ app }) => {
   await expect(app.getByRole('button', 'Call Budi')).toBeInViewport({ ratio: 1 });
 });
 
+test('a note that is dragged a short distance slides back', async ({ app }) => {
+  await captureNote(app, 'Call Budi');
+  const card = app.getByRole('button', 'Call Budi');
+  const initialBounds = await card.boundingBox();
+
+  await swipeLeft(card, 40);
+
+  await expect.poll(() => card.boundingBox()).toEqual(initialBounds);
+});
+
 test('a swiped note expands again when its deletion fails', async ({ app }) => {
   await captureNote(app, 'Call Budi');
   const card = app.getByRole('button', 'Call Budi');
