@@ -25,6 +25,14 @@ test('skips the render for an equal style', () => {
   expect(LinkView).toHaveBeenCalledTimes(1);
 });
 
+test('renders for a new element, whose handlers may have changed', () => {
+  screen.rerender(<Link label={<Text>Save</Text>} />);
+
+  screen.rerender(<Link label={<Text>Save</Text>} />);
+
+  expect(LinkView).toHaveBeenCalledTimes(2);
+});
+
 test('calls the latest handler', () => {
   const latestHandler = jest.fn();
   screen.rerender(<Link label="Save" onPress={latestHandler} />);

@@ -1,18 +1,23 @@
-import isEqual from 'lodash-es/isEqual';
+import isEqualWith from 'lodash-es/isEqualWith';
 import memoize from 'lodash-es/memoize';
-import { memo, useInsertionEffect, useRef, useState, type ReactElement } from 'react';
-import { shallowEqual } from 'react-redux';
+import {
+  isValidElement,
+  memo,
+  useInsertionEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 
 type Handlers = Record<string, ((...eventArguments: unknown[]) => unknown) | undefined>;
 
 const HANDLER_NAME = /^on[A-Z]/;
 
-/** Compares `style` by value, because callers build it as an inline array. */
-function arePropsEqual(
-  { style, ...props }: { style?: unknown },
-  { style: nextStyle, ...nextProps }: { style?: unknown },
-): boolean {
-  return shallowEqual(props, nextProps) && isEqual(style, nextStyle);
+/** Compares by value, because callers build styles and options inline. Elements compare by identity. */
+function arePropsEqual(props: object, nextProps: object): boolean {
+  return isEqualWith(props, nextProps, (value, nextValue) =>
+    isValidElement(value) ? value === nextValue : undefined,
+  );
 }
 
 /**

@@ -31,7 +31,7 @@ interface KeyButtonProps extends KeypadKey {
   onLongPress?(): void;
 }
 
-const KeyButton = memoWithStableHandlers(function KeyButtonView({
+function KeyButton({
   value,
   text = value,
   icon,
@@ -63,9 +63,13 @@ const KeyButton = memoWithStableHandlers(function KeyButtonView({
       )}
     </Touchable>
   );
-});
+}
 
-export function Keypad({ rows, onKeyPress, onKeyLongPress }: KeypadProps): ReactElement {
+export const Keypad = memoWithStableHandlers(function KeypadView({
+  rows,
+  onKeyPress,
+  onKeyLongPress,
+}: KeypadProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.keypad}>
@@ -83,7 +87,7 @@ export function Keypad({ rows, onKeyPress, onKeyLongPress }: KeypadProps): React
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   keypad: { gap: KEY_GAP },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { COMPACT_FONT_SCALE, createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { memoWithStableHandlers } from '../memoWithStableHandlers';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,11 +12,9 @@ interface SegmentedControlProps<Value> {
 }
 
 /** Tabs inside the gradient header. */
-export function SegmentedControl<Value extends string>({
-  options,
-  value,
-  onChange,
-}: SegmentedControlProps<Value>): ReactElement {
+export const SegmentedControl = memoWithStableHandlers(function SegmentedControlView<
+  Value extends string,
+>({ options, value, onChange }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.track}>
@@ -45,7 +44,7 @@ export function SegmentedControl<Value extends string>({
       })}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   track: {

@@ -2,13 +2,11 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { Deferred } from '../../components/Deferred';
 import { FieldError } from '../../components/forms/FieldError';
 import { FormContent } from '../../components/layout/FormContent';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { ListRow } from '../../components/lists/ListRow';
-import { RowGroup } from '../../components/lists/RowGroup';
-import { SectionTitle } from '../../components/lists/SectionTitle';
 import { Card } from '../../components/ui/Card';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { applyConverterKey } from '../../domain/converterInput';
@@ -16,7 +14,6 @@ import { SEPARATORS } from '../../domain/numberFormat';
 import {
   convertUnit,
   getUnit,
-  listUnitIds,
   UNIT_CATEGORIES,
   type UnitCategory,
   type UnitId,
@@ -26,6 +23,7 @@ import { useAppDispatch, useAppSelector, useSettings } from '../../state/hooks';
 import { setUnit, setUnitCategory } from '../../state/slices/converterSlice';
 import { spacing } from '../../theme';
 import { ConverterKeypad } from './components/ConverterKeypad';
+import { OtherUnits } from './components/OtherUnits';
 import { QuantityField } from './components/QuantityField';
 import { SwapDivider } from './components/SwapDivider';
 import { useUnitFormatter } from './hooks/useUnitFormatter';
@@ -38,7 +36,7 @@ export function ConverterScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { language } = useSettings();
   const { copyText } = useTextActions();
-  const { formatUnitName, formatQuantity } = useUnitFormatter();
+  const { formatQuantity } = useUnitFormatter();
   const { category, unitPairs } = useAppSelector(state => state.converter);
   const [inputs, setInputs] = useState<Partial<Record<UnitCategory, string>>>({});
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -46,7 +44,6 @@ export function ConverterScreen(): ReactElement {
   const { from, to } = unitPairs[category];
   const value = inputs[category] ?? PLACEHOLDER_VALUE;
   const result = convertUnit(value, from, to);
-  const otherUnitIds = listUnitIds(category).filter(unitId => unitId !== from && unitId !== to);
   const categoryOptions = UNIT_CATEGORIES.map(option => ({
     value: option,
     label: t(`converter.categories.${option}`),
@@ -118,18 +115,9 @@ export function ConverterScreen(): ReactElement {
             onUnitChange={setTargetUnit}
           />
         </Card>
-        <SectionTitle title={t('converter.alsoEquals')} />
-        <RowGroup>
-          {otherUnitIds.map(unitId => (
-            <ListRow
-              key={unitId}
-              title={formatUnitName(unitId)}
-              titleColor="textMuted"
-              amount={formatQuantity(convertUnit(value, from, unitId), unitId)}
-              onPress={() => setTargetUnit(unitId)}
-            />
-          ))}
-        </RowGroup>
+        <Deferred>
+          <OtherUnits value={value} from={from} to={to} onSelect={setTargetUnit} />
+        </Deferred>
       </FormContent>
     </Screen>
   );

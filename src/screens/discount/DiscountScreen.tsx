@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Deferred } from '../../components/Deferred';
 import { AmountField } from '../../components/forms/AmountField';
 import { FieldError } from '../../components/forms/FieldError';
 import { FieldRow } from '../../components/forms/FieldRow';
@@ -106,7 +107,9 @@ export function DiscountScreen({ navigation }: ScreenProps<'Discount'>): ReactEl
           />
         }
       >
-        <DiscountSummary result={result} isCompact={isShortWindow} />
+        <Deferred>
+          <DiscountSummary result={result} isCompact={isShortWindow} />
+        </Deferred>
       </ScreenHeader>
       <FormContent footer={!isShortWindow && saveAction}>
         <Card style={styles.card}>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { SearchField } from '../../components/forms/SearchField';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
@@ -9,10 +8,7 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { useListNotesInfiniteQuery } from '../../state/api/notesApi';
-import { spacing } from '../../theme';
-import { BackupPrompt } from '../backup/components/BackupPrompt';
 import { NoteList, type NoteListHandle } from './components/NoteList';
-import { QuickCapture } from './components/QuickCapture';
 
 export function NotesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -84,19 +80,10 @@ export function NotesScreen(): ReactElement {
       <NoteList
         ref={listRef}
         notes={notes}
-        header={
-          <>
-            <QuickCapture isHidden={isSearching} />
-            {!isSearching && <BackupPrompt style={styles.backupPrompt} />}
-          </>
-        }
-        emptyContent={renderEmptyContent()}
+        isSearching={isSearching}
+        emptyContent={notes.length === 0 ? renderEmptyContent() : null}
         onEndReached={() => hasNextPage && fetchNextPage()}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  backupPrompt: { marginBottom: spacing.md },
-});

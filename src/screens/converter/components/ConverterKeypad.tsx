@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { memoWithStableHandlers } from '../../../components/memoWithStableHandlers';
 import { Keypad, type KeypadKey } from '../../../components/ui/Keypad';
 import { BACKSPACE_KEY } from '../../../domain/calculator';
 import { CLEAR_KEY, HALF_KEY, SIGN_KEY } from '../../../domain/converterInput';
@@ -15,7 +16,7 @@ interface ConverterKeypadProps {
   onCopy(): void;
 }
 
-export function ConverterKeypad({
+export const ConverterKeypad = memoWithStableHandlers(function ConverterKeypadView({
   hasSignKey,
   onEdit,
   onCopy,
@@ -42,4 +43,4 @@ export function ConverterKeypad({
     ],
   ];
   return <Keypad rows={rows} onKeyPress={key => (key === COPY_KEY ? onCopy() : onEdit(key))} />;
-}
+});

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WrapRow } from '../../../components/layout/WrapRow';
-import { OptionSheet } from '../../../components/modals/OptionSheet';
-import { Chip } from '../../../components/ui/Chip';
 import { FittedAmount } from '../../../components/ui/FittedAmount';
-import { getUnit, listUnitIds, type UnitId, type UnitPair } from '../../../domain/units';
-import { useDisclosure } from '../../../hooks/useDisclosure';
+import type { UnitId, UnitPair } from '../../../domain/units';
 import type { ColorToken } from '../../../theme';
 import { useUnitFormatter } from '../hooks/useUnitFormatter';
+import { UnitChip } from './UnitChip';
 
 /** The number shrinks to this many dp per character before the unit moves to its own line. */
 const MIN_CHARACTER_WIDTH = 13;
@@ -29,16 +27,10 @@ export function QuantityField({
   onUnitChange,
 }: QuantityFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { formatUnitLabel, formatValue, formatQuantity } = useUnitFormatter();
+  const { formatValue, formatQuantity } = useUnitFormatter();
   const { fontScale } = useWindowDimensions();
-  const unitSheet = useDisclosure();
   const valueText = formatValue(decimalText);
   const minValueWidth = valueText.length * MIN_CHARACTER_WIDTH * fontScale;
-  const unitTitle = t(`converter.${side}.unit`);
-  const unitOptions = listUnitIds(getUnit(unitId).category).map(value => ({
-    value,
-    title: formatUnitLabel(value),
-  }));
 
   return (
     <WrapRow style={styles.field}>
@@ -51,19 +43,7 @@ export function QuantityField({
           {valueText}
         </FittedAmount>
       </View>
-      <Chip
-        label={formatUnitLabel(unitId)}
-        accessibilityLabel={`${unitTitle}, ${formatUnitLabel(unitId)}`}
-        trailingIcon="chevron-down"
-        onPress={unitSheet.open}
-      />
-      <OptionSheet
-        {...unitSheet.props}
-        title={unitTitle}
-        options={unitOptions}
-        selectedValue={unitId}
-        onSelect={onUnitChange}
-      />
+      <UnitChip title={t(`converter.${side}.unit`)} unitId={unitId} onChange={onUnitChange} />
     </WrapRow>
   );
 }

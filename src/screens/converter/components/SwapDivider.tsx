@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { memoWithStableHandlers } from '../../../components/memoWithStableHandlers';
 import { IconButton } from '../../../components/ui/IconButton';
 import { createThemedStyles, radii } from '../../../theme';
 
-export function SwapDivider({ onSwap }: { onSwap(): void }): ReactElement {
+export const SwapDivider = memoWithStableHandlers(function SwapDividerView({
+  onSwap,
+}: {
+  onSwap(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -21,7 +26,7 @@ export function SwapDivider({ onSwap }: { onSwap(): void }): ReactElement {
       <View style={styles.line} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   divider: { flexDirection: 'row', alignItems: 'center' },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { memoWithStableHandlers } from '../../../components/memoWithStableHandlers';
 import { Chip } from '../../../components/ui/Chip';
 import { parsePercentInput } from '../../../domain/percent';
 import { COMPACT_FONT_SCALE, sizes, spacing } from '../../../theme';
@@ -14,7 +15,7 @@ interface PercentChipsProps {
 }
 
 /** Common values for a percent field. Pressing the selected chip clears the field. */
-export function PercentChips({
+export const PercentChips = memoWithStableHandlers(function PercentChipsView({
   label,
   value,
   onChangeText,
@@ -43,7 +44,7 @@ export function PercentChips({
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The vertical padding holds the chips' hit slop, which a ScrollView would clip.

@@ -5,12 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useContentPadding } from '../../../components/layout/useContentPadding';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
+import { memoWithStableHandlers } from '../../../components/memoWithStableHandlers';
 import { useDeleteNoteMutation } from '../../../state/api/notesApi';
 import { spacing } from '../../../theme';
 import type { NoteSummary } from '../../../types/note';
+import { BackupPrompt } from '../../backup/components/BackupPrompt';
 import { useNoteReminders } from '../../reminders/hooks/useNoteReminders';
 import { useDeletionToast } from '../hooks/useDeletionToast';
 import { NoteListRow } from './NoteListRow';
+import { QuickCapture } from './QuickCapture';
 
 type ListEntry = NoteSummary | 'pinned' | 'others';
 
@@ -18,8 +21,8 @@ export type NoteListHandle = FlashListRef<ListEntry>;
 
 interface NoteListProps {
   notes: NoteSummary[];
-  header: ReactElement;
-  emptyContent: ReactElement;
+  isSearching: boolean;
+  emptyContent: ReactElement | null;
   onEndReached(): void;
   ref: Ref<NoteListHandle>;
 }
@@ -41,9 +44,9 @@ function getEntryType(entry: ListEntry): string {
   return typeof entry;
 }
 
-export function NoteList({
+export const NoteList = memoWithStableHandlers(function NoteListView({
   notes,
-  header,
+  isSearching,
   emptyContent,
   onEndReached,
   ref,
@@ -71,18 +74,20 @@ export function NoteList({
     [deleteNote, showDeletionToast],
   );
 
-  function renderEntry({ item }: { item: ListEntry }): ReactElement {
-    return typeof item === 'string' ? (
-      <SectionTitle title={t(`notes.sections.${item}`)} style={styles.sectionTitle} />
-    ) : (
-      <NoteListRow
-        note={item}
-        reminderLabel={reminders.get(item.id)?.timeLabel}
-        onOpen={handleOpen}
-        onDelete={handleDelete}
-      />
-    );
-  }
+  const renderEntry = useCallback(
+    ({ item }: { item: ListEntry }): ReactElement =>
+      typeof item === 'string' ? (
+        <SectionTitle title={t(`notes.sections.${item}`)} style={styles.sectionTitle} />
+      ) : (
+        <NoteListRow
+          note={item}
+          reminderLabel={reminders.get(item.id)?.timeLabel}
+          onOpen={handleOpen}
+          onDelete={handleDelete}
+        />
+      ),
+    [t, reminders, handleOpen, handleDelete],
+  );
 
   return (
     <FlashList
@@ -91,7 +96,12 @@ export function NoteList({
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          <QuickCapture isHidden={isSearching} />
+          {!isSearching && <BackupPrompt style={styles.backupPrompt} />}
+        </>
+      }
       ListEmptyComponent={emptyContent}
       // The default would scroll a note that is added at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -101,9 +111,10 @@ export function NoteList({
       contentContainerStyle={[styles.content, padding]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  backupPrompt: { marginBottom: spacing.md },
   sectionTitle: { marginBottom: 0, paddingBottom: spacing.sm },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Deferred } from '../../../components/Deferred';
 import { FieldError } from '../../../components/forms/FieldError';
 import { AmountLine } from '../../../components/lists/AmountLine';
 import { MAX_AMOUNT } from '../../../domain/money';
@@ -48,22 +49,24 @@ export function EditorFooter({
           }
         />
       )}
-      <View>
-        {equalShare && (
+      <Deferred>
+        <View>
+          {equalShare && (
+            <AmountLine
+              label={t('split.perPerson')}
+              amountText={formatMoney(equalShare.amount)}
+              labelProps={FOOTER_TEXT}
+              amountProps={{ ...FOOTER_TEXT, variant: 'section', color: 'primary', weight: 'bold' }}
+            />
+          )}
           <AmountLine
-            label={t('split.perPerson')}
-            amountText={formatMoney(equalShare.amount)}
+            label={t('split.total')}
+            amountText={split && formatMoney(sumAmounts(split.shares))}
             labelProps={FOOTER_TEXT}
-            amountProps={{ ...FOOTER_TEXT, variant: 'section', color: 'primary', weight: 'bold' }}
+            amountProps={{ ...FOOTER_TEXT, variant: 'headline', weight: 'bold' }}
           />
-        )}
-        <AmountLine
-          label={t('split.total')}
-          amountText={split && formatMoney(sumAmounts(split.shares))}
-          labelProps={FOOTER_TEXT}
-          amountProps={{ ...FOOTER_TEXT, variant: 'headline', weight: 'bold' }}
-        />
-      </View>
+        </View>
+      </Deferred>
       {!(isShortWindow && isKeyboardVisible) && children}
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/lists/ListRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
+import { memoWithStableHandlers } from '../../../components/memoWithStableHandlers';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import type { CalculatedSplit } from '../../../types/split';
 import type { Transaction } from '../../../types/transaction';
@@ -12,6 +13,19 @@ interface ExpenseRowProps {
   expense?: Transaction | null;
   onCreate(): void;
 }
+
+const CreationRow = memoWithStableHandlers(function CreationRowView({
+  onPress,
+}: {
+  onPress(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow icon="wallet" title={t('split.saveExpense')} hasChevron onPress={onPress} />
+    </RowGroup>
+  );
+});
 
 /** Offers to record the user's share. Once it is recorded, the row opens that expense instead. */
 export function ExpenseRow({ split, expense, onCreate }: ExpenseRowProps): ReactElement | null {
@@ -28,22 +42,18 @@ export function ExpenseRow({ split, expense, onCreate }: ExpenseRowProps): React
       : t('split.expenseMismatch', { expenseAmount, shareAmount: formatMoney(shareAmount) });
   }
 
-  if (!expense && shareAmount === 0) {
-    return null;
+  if (!expense) {
+    return shareAmount === 0 ? null : <CreationRow onPress={onCreate} />;
   }
   return (
     <RowGroup>
-      {expense ? (
-        <ListRow
-          icon="checkmark-done"
-          title={t('split.expenseSaved')}
-          subtitle={formatExpense(expense)}
-          hasChevron
-          onPress={() => navigation.navigate('TransactionEditor', { transactionId: expense.id })}
-        />
-      ) : (
-        <ListRow icon="wallet" title={t('split.saveExpense')} hasChevron onPress={onCreate} />
-      )}
+      <ListRow
+        icon="checkmark-done"
+        title={t('split.expenseSaved')}
+        subtitle={formatExpense(expense)}
+        hasChevron
+        onPress={() => navigation.navigate('TransactionEditor', { transactionId: expense.id })}
+      />
     </RowGroup>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WrapRow } from '../../../components/layout/WrapRow';
+import { memoWithStableHandlers } from '../../../components/memoWithStableHandlers';
 import { showWarningToast } from '../../../components/modals/toasts';
 import { Chip } from '../../../components/ui/Chip';
 import { MAX_SPLIT_PERSON_COUNT } from '../../../domain/splitLimits';
@@ -19,7 +20,11 @@ interface PeopleChipsProps {
   onEdit(ordinal?: number): void;
 }
 
-export function PeopleChips({ people, onChange, onEdit }: PeopleChipsProps): ReactElement {
+export const PeopleChips = memoWithStableHandlers(function PeopleChipsView({
+  people,
+  onChange,
+  onEdit,
+}: PeopleChipsProps): ReactElement {
   const { t } = useTranslation();
   const visibleCount = people.length > MAX_CHIP_COUNT ? COLLAPSED_CHIP_COUNT : people.length;
   const visiblePeople = labelPeople(people, t).slice(0, visibleCount);
@@ -56,4 +61,4 @@ export function PeopleChips({ people, onChange, onEdit }: PeopleChipsProps): Rea
       />
     </WrapRow>
   );
-}
+});

@@ -3,6 +3,7 @@ import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { memoWithStableHandlers } from '../../../components/memoWithStableHandlers';
 import { FormSheet, SheetForm } from '../../../components/modals/FormSheet';
 import type { OverlayProps } from '../../../components/modals/useOverlay';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -94,14 +95,16 @@ function PeopleForm({ people, focusedOrdinal, onSave, onClose }: PeopleSheetProp
 }
 
 /** Names, adds and removes everyone in one place. The first person is the user and stays. */
-export function PeopleSheet(props: PeopleSheetProps): ReactElement {
+export const PeopleSheet = memoWithStableHandlers(function PeopleSheetView(
+  props: PeopleSheetProps,
+): ReactElement {
   const { t } = useTranslation();
   return (
     <FormSheet isOpen={props.isOpen} onClose={props.onClose} title={t('split.people.title')}>
       <PeopleForm {...props} />
     </FormSheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

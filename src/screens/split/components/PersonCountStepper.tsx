@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { memoWithStableHandlers } from '../../../components/memoWithStableHandlers';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { MAX_SPLIT_PERSON_COUNT, MIN_SPLIT_PERSON_COUNT } from '../../../domain/splitLimits';
@@ -13,7 +14,10 @@ interface PersonCountStepperProps {
   onChange(people: SplitPerson[]): void;
 }
 
-export function PersonCountStepper({ people, onChange }: PersonCountStepperProps): ReactElement {
+export const PersonCountStepper = memoWithStableHandlers(function PersonCountStepperView({
+  people,
+  onChange,
+}: PersonCountStepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -37,7 +41,7 @@ export function PersonCountStepper({ people, onChange }: PersonCountStepperProps
       />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   stepper: {

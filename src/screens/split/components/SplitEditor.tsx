@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useReducer, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/AdaptersContext';
+import { Deferred } from '../../../components/Deferred';
 import { FormContent } from '../../../components/layout/FormContent';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
@@ -119,11 +120,13 @@ export function SplitEditor({ splitId, stored }: SplitEditorProps): ReactElement
             isSubmitted={isSubmitted}
             dispatch={dispatch}
           />
-          <RowGroup>
-            {labelPeople(draft.people, t).map(person => (
-              <ShareRow key={person.id} split={split} person={person} />
-            ))}
-          </RowGroup>
+          <Deferred>
+            <RowGroup>
+              {labelPeople(draft.people, t).map(person => (
+                <ShareRow key={person.id} split={split} person={person} />
+              ))}
+            </RowGroup>
+          </Deferred>
           {split && !stored && (
             <ExpenseRow split={split} onCreate={() => submitDraft(openExpenseEditor)} />
           )}

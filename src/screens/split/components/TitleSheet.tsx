@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { memoWithStableHandlers } from '../../../components/memoWithStableHandlers';
 import { FormSheet, SheetForm } from '../../../components/modals/FormSheet';
 import type { OverlayProps } from '../../../components/modals/useOverlay';
 import { Button } from '../../../components/ui/Button';
@@ -42,11 +43,13 @@ function TitleForm({ initialTitle, onSave, onClose }: TitleSheetProps): ReactEle
   );
 }
 
-export function TitleSheet(props: TitleSheetProps): ReactElement {
+export const TitleSheet = memoWithStableHandlers(function TitleSheetView(
+  props: TitleSheetProps,
+): ReactElement {
   const { t } = useTranslation();
   return (
     <FormSheet isOpen={props.isOpen} onClose={props.onClose} title={t('split.titlePrompt')}>
       <TitleForm {...props} />
     </FormSheet>
   );
-}
+});
