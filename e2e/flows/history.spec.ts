@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { launchWalletTab } from '../support/walletFlows';
 
-/** Jumps to one end of the loaded rows, which loads the adjacent page, until `dayName` is in view. */
+/** Jumps to one end of the loaded rows until `dayName` is in view. The lower end loads the next page. */
 async function scrollToDay(app, dayName, direction) {
   const list = app.screen.getByLabel('Transactions', { exact: true });
   const heading = app.getByRole('heading', new RegExp(`^${dayName}`));
@@ -13,7 +13,6 @@ async function scrollToDay(app, dayName, direction) {
   }).toPass({ intervals: [0], timeout: 90_000 });
 }
 
-// The sample data has twice as many pages as the list keeps, so both directions drop and load pages.
 test('scrolls to the oldest day and back to today', async ({ app }) => {
   await launchWalletTab(app, { hasSampleData: true });
   await app.pressButton('See all');

@@ -4,7 +4,7 @@ import groupBy from 'lodash-es/groupBy';
 import mapValues from 'lodash-es/mapValues';
 import sortBy from 'lodash-es/sortBy';
 import { getFilterTotals, getPeriodTotals } from '../../src/database/repositories/history';
-import { FIRST_PAGE_POSITION, getHistoryPage } from '../../src/database/repositories/historyPages';
+import { getHistoryPage } from '../../src/database/repositories/historyPages';
 import { listWalletBalances } from '../../src/database/repositories/wallets';
 import { DAY_MS } from '../../src/domain/localTime';
 import { MAX_AMOUNT } from '../../src/domain/money';
@@ -94,9 +94,9 @@ const sumByType = rows => ({
 const sumNet = rows => sumByType(rows).income - sumByType(rows).expense;
 const getDay = row => Date.parse(row.localTime.slice(0, 10));
 
-async function readAllDayTotals(database, position = FIRST_PAGE_POSITION) {
-  const { dayTotals, nextPosition } = await getHistoryPage(database, {}, position, PAGE_SIZE);
-  return { ...(nextPosition && (await readAllDayTotals(database, nextPosition))), ...dayTotals };
+async function readAllDayTotals(database, cursor = null) {
+  const { dayTotals, nextCursor } = await getHistoryPage(database, {}, cursor, PAGE_SIZE);
+  return { ...(nextCursor && (await readAllDayTotals(database, nextCursor))), ...dayTotals };
 }
 
 describe('after random adds, edits, deletes, transfers and category replacements', () => {

@@ -52,7 +52,7 @@ export function listExportPage(
   cursor: HistoryCursor | null,
   pageSize: number,
 ): Promise<StoredCsvTransaction[]> {
-  return selectCsvTransactions(executor, buildPageQuery(filter, cursor, pageSize, 'older'));
+  return selectCsvTransactions(executor, buildPageQuery(filter, cursor, pageSize));
 }
 
 /** `minuteStarts` are distinct local timestamps, each at the start of a minute. */

@@ -23,14 +23,6 @@ export type DayTotals = Record<number, number>;
 // With a type filter the planner prefers transactionsByPeriod, which needs a table lookup per row.
 export const TRANSACTIONS_BY_TIME = 'transactions t INDEXED BY transactionsByTime';
 
-/** A cursor splits the rows in two, and its own row belongs to the newer part. */
-const DIRECTIONS = {
-  older: { comparison: '<', order: 'DESC' },
-  newer: { comparison: '>=', order: 'ASC' },
-};
-
-export type PageDirection = keyof typeof DIRECTIONS;
-
 /** Builds a SELECT of `TransactionSummary` rows from `source`, in which `t` is the transaction. */
 export function buildSummarySelect(source: string): string {
   return `SELECT t.id, t.type, t.amount, t.localOccurredAt, t.occurredAt, t.note,
@@ -46,32 +38,29 @@ export function buildPageQuery(
   filter: TransactionFilter,
   cursor: HistoryCursor | null,
   pageSize: number,
-  direction: PageDirection,
 ): SqlFragment {
-  const { comparison, order } = DIRECTIONS[direction];
   const where = buildFilterCondition(
     filter,
     cursor && {
-      sql: `(t.localOccurredAt, t.id) ${comparison} (?, ?)`,
+      sql: `(t.localOccurredAt, t.id) < (?, ?)`,
       parameters: [cursor.localOccurredAt, cursor.id],
     },
   );
   return {
     sql: `${buildSummarySelect(TRANSACTIONS_BY_TIME)} WHERE ${where.sql}
-      ORDER BY t.localOccurredAt ${order}, t.id ${order} LIMIT ?`,
+      ORDER BY t.localOccurredAt DESC, t.id DESC LIMIT ?`,
     parameters: [...where.parameters, pageSize],
   };
 }
 
-/** Lists up to `pageSize` transactions on one side of `cursor`, nearest first. */
+/** Lists up to `pageSize` transactions that are older than `cursor`, newest first. */
 export function listTransactionPage(
   executor: SqlExecutor,
   filter: TransactionFilter,
   cursor: HistoryCursor | null,
   pageSize: number,
-  direction: PageDirection = 'older',
 ): Promise<TransactionSummary[]> {
-  const { sql, parameters } = buildPageQuery(filter, cursor, pageSize, direction);
+  const { sql, parameters } = buildPageQuery(filter, cursor, pageSize);
   return executor.execute(sql, parameters);
 }
 

@@ -10,7 +10,7 @@ export interface DayItem {
   net: number | undefined;
 }
 
-interface RowItem {
+export interface RowItem {
   kind: 'row';
   key: string;
   transaction: TransactionSummary;
@@ -18,7 +18,7 @@ interface RowItem {
   isLast: boolean;
 }
 
-export type HistoryItem = DayItem | RowItem | { kind: 'padding'; key: string };
+export type HistoryItem = DayItem | RowItem;
 
 /** Flattens pages into list items, with one heading for a day even when it spans pages. */
 export function buildHistoryItems(pages: HistoryPage[]): HistoryItem[] {

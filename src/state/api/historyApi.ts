@@ -3,22 +3,15 @@ import {
   getPeriodTotals,
   listTransactionPage,
   type FilterTotals,
+  type HistoryCursor,
   type PeriodTotals,
 } from '../../database/repositories/history';
-import {
-  FIRST_PAGE_POSITION,
-  getHistoryPage,
-  type HistoryPage,
-  type PagePosition,
-} from '../../database/repositories/historyPages';
+import { getHistoryPage, type HistoryPage } from '../../database/repositories/historyPages';
 import type { LocalRange, TransactionFilter, TransactionSummary } from '../../types/transaction';
 import { baseApi, createQueryFn } from './baseApi';
 
 const LATEST_TRANSACTION_COUNT = 8;
 const HISTORY_PAGE_SIZE = 50;
-
-/** A write refetches every cached page, so this bounds its cost at any scroll depth. */
-export const MAX_HISTORY_PAGE_COUNT = 6;
 
 export const historyApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -37,18 +30,17 @@ export const historyApi = baseApi.injectEndpoints({
       providesTags: ['Transaction', 'Category'],
       keepUnusedDataFor: 0,
     }),
-    listHistory: build.infiniteQuery<HistoryPage, TransactionFilter, PagePosition>({
+    listHistory: build.infiniteQuery<HistoryPage, TransactionFilter, HistoryCursor | null>({
       queryFn: createQueryFn(({ database }, { queryArg, pageParam }) =>
         getHistoryPage(database, queryArg, pageParam, HISTORY_PAGE_SIZE),
       ),
+      // No `maxPages`: dropping a page makes FlashList render every mounted row twice, mid-scroll.
       infiniteQueryOptions: {
-        initialPageParam: FIRST_PAGE_POSITION,
-        maxPages: MAX_HISTORY_PAGE_COUNT,
-        getPreviousPageParam: firstPage => firstPage.previousPosition,
-        getNextPageParam: lastPage => lastPage.nextPosition,
+        initialPageParam: null,
+        getNextPageParam: lastPage => lastPage.nextCursor,
       },
       providesTags: ['Transaction', 'Wallet', 'Category'],
-      // Kept pages would reopen the list in the middle of the history.
+      // A write refetches every cached page, so the pages are released with the screen.
       keepUnusedDataFor: 0,
     }),
   }),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { WrapRow } from '../../../components/layout/WrapRow';
 import { Text } from '../../../components/ui/Text';
@@ -6,7 +6,10 @@ import { useFormatter } from '../../../i18n/FormatterContext';
 import { spacing } from '../../../theme';
 import type { DayItem } from '../historyItems';
 
-export function DayHeading({ dayStart, net }: Pick<DayItem, 'dayStart' | 'net'>): ReactElement {
+export const DayHeading = memo(function DayHeadingView({
+  dayStart,
+  net,
+}: Pick<DayItem, 'dayStart' | 'net'>): ReactElement {
   const { formatRelativeDate, formatWeekdayDate, formatSignedMoney } = useFormatter();
   const dateText = formatRelativeDate(dayStart, formatWeekdayDate);
   const netText = net === undefined ? null : formatSignedMoney(net);
@@ -25,7 +28,7 @@ export function DayHeading({ dayStart, net }: Pick<DayItem, 'dayStart' | 'net'>)
       </Text>
     </WrapRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: {
