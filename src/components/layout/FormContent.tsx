@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -9,15 +9,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { useContentPadding } from './useContentPadding';
 
-interface FormContentProps {
-  children: ReactNode;
+interface FormContentProps extends ScrollViewProps {
   /** The main action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** The scrolling body of a form. It keeps the focused field above the keyboard and the footer. */
-export function FormContent({ children, footer, scrollRef }: FormContentProps): ReactElement {
+export function FormContent({
+  footer,
+  contentContainerStyle,
+  ...scrollProps
+}: FormContentProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const padding = useContentPadding();
@@ -27,13 +30,16 @@ export function FormContent({ children, footer, scrollRef }: FormContentProps): 
   return (
     <>
       <KeyboardAwareScrollView
-        ref={scrollRef}
+        {...scrollProps}
         bottomOffset={(hasFooter ? footerHeight - insets.bottom : 0) + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, padding, hasFooter && styles.contentAboveFooter]}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+        contentContainerStyle={[
+          styles.content,
+          padding,
+          hasFooter && styles.contentAboveFooter,
+          contentContainerStyle,
+        ]}
+      />
       {hasFooter && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View

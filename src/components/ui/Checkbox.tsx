@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { ANIMATION_DURATION_MS, createThemedStyles, radii, sizes } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -13,23 +13,37 @@ interface CheckboxProps {
   onChange(isChecked: boolean): void;
 }
 
+function Tick({ isAnimated }: { isAnimated: boolean }): ReactElement {
+  const styles = useStyles();
+  const scale = useSharedValue(isAnimated ? 0 : 1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => scale.set(withTiming(1, { duration: ANIMATION_DURATION_MS })), [scale]);
+  return (
+    <Animated.View style={[styles.tick, scaleStyle]}>
+      <Icon name="checkmark" size={16} color="onPrimary" />
+    </Animated.View>
+  );
+}
+
 export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactElement {
   const styles = useStyles();
-  const tickStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(isChecked ? 1 : 0, { duration: ANIMATION_DURATION_MS }) }],
-  }));
+  const [wasPressed, setWasPressed] = useState(false);
+
+  function handlePress(): void {
+    setWasPressed(true);
+    onChange(!isChecked);
+  }
+
   return (
     <Touchable
       role="checkbox"
       label={label}
       aria-checked={isChecked}
-      onPress={() => onChange(!isChecked)}
+      onPress={handlePress}
       style={styles.target}
     >
       <View style={styles.ring} />
-      <Animated.View style={[styles.tick, tickStyle]}>
-        <Icon name="checkmark" size={16} color="onPrimary" />
-      </Animated.View>
+      {isChecked && <Tick isAnimated={wasPressed} />}
     </Touchable>
   );
 }

@@ -82,7 +82,7 @@ export function ConverterScreen(): ReactElement {
         />
       </ScreenHeader>
       <FormContent
-        scrollRef={scrollRef}
+        ref={scrollRef}
         footer={
           <ConverterKeypad
             hasSignKey={category === 'temperature'}

@@ -11,6 +11,7 @@ import {
   toggleCheckbox,
 } from '../../../../test/notes';
 import { pressButton } from '../../../../test/renderApp';
+import { findNote } from '../../../database/repositories/notes';
 
 let adapters;
 
@@ -104,12 +105,25 @@ describe('a checklist', () => {
   });
 });
 
-test('a checklist of several batches renders every item', async () => {
-  await createChecklist(adapters, Array(45).fill('Soap'));
+describe('a checklist of 500 items', () => {
+  let note;
 
-  await renderNoteEditor(adapters, 'Groceries');
+  beforeEach(async () => {
+    note = await createChecklist(adapters, Array(500).fill('Soap'));
+    await renderNoteEditor(adapters, 'Groceries');
+  });
 
-  expect(getItemInputs()).toHaveLength(45);
+  test('opens with only its first rows mounted', () => {
+    expect(getItemInputs()).toHaveLength(10);
+  });
+
+  test('is saved with its unmounted items', async () => {
+    await fireItemEvent(0, 'changeText', 'Tea');
+    await pressButton('Back');
+
+    const { items } = await findNote(adapters.database, note.id);
+    expect(items.map(item => item.text)).toEqual(['Tea', ...Array(499).fill('Soap')]);
+  });
 });
 
 test('a note of more than 500 lines stays text', async () => {

@@ -1,21 +1,30 @@
-import { useCallback, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { GroupedRow } from '../../../components/lists/GroupedRow';
+import { StyleSheet, VirtualizedList, type ListRenderItemInfo } from 'react-native';
+import { FormContent } from '../../../components/layout/FormContent';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
-import { Icon } from '../../../components/ui/Icon';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
 import { hasPrice } from '../../../domain/checklist';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import type { ChecklistItem } from '../../../types/note';
 import { useChecklistEditing } from '../hooks/useChecklistEditing';
 import { useDraftSelector } from '../hooks/useNoteDraft';
-import { useRowLimit } from '../hooks/useRowLimit';
-import type { NoteDraft } from '../NoteDraft';
+import type { NoteDraft, NoteDraftState } from '../NoteDraft';
+import { AddItemRow } from './AddItemRow';
 import { ChecklistRow } from './ChecklistRow';
 import { PriceSheet } from './PriceSheet';
+
+const MOUNTED_SCREEN_COUNT = 3;
+const BATCH_ROW_COUNT = 3;
+const ADD_ROW_KEY = 'add';
+const TICKED_TITLE_KEY = 'ticked';
 
 export interface ChecklistHandle {
   focus(): void;
@@ -23,22 +32,29 @@ export interface ChecklistHandle {
 
 interface ChecklistProps {
   draft: NoteDraft;
+  header: ReactElement;
+  footer: ReactNode;
   ref: Ref<ChecklistHandle>;
 }
 
-export function Checklist({ draft, ref }: ChecklistProps): ReactElement {
+/** The key of an item's row is its id. */
+function listRowKeys({ content: { items } }: NoteDraftState): string[] {
+  const untickedIds = items.filter(item => !item.done).map(item => item.id);
+  const tickedIds = items.filter(item => item.done).map(item => item.id);
+  const titleKeys = tickedIds.length > 0 ? [TICKED_TITLE_KEY] : [];
+  return [...untickedIds, ADD_ROW_KEY, ...titleKeys, ...tickedIds];
+}
+
+/** Each row selects its own item, so a key press does not render the list. */
+export function Checklist({ draft, header, footer, ref }: ChecklistProps): ReactElement {
   const { t } = useTranslation();
-  const items = useDraftSelector(draft, state => state.content.items);
+  const rowKeys = useDraftSelector(draft, listRowKeys);
+  const isPricedList = useDraftSelector(draft, state => state.content.items.some(hasPrice));
   const { actions, caret } = useChecklistEditing(draft);
   const [activeItemId, setActiveItemId] = useState<string | null>(null);
   const [pricedItem, setPricedItem] = useState<ChecklistItem | null>(null);
   const { open: openPriceSheet, props: priceSheetProps } = useDisclosure();
-  const rowLimit = useRowLimit(items.length);
   useImperativeHandle(ref, () => ({ focus: actions.focusFirstItem }), [actions]);
-
-  const untickedItems = items.filter(item => !item.done);
-  const tickedItems = items.filter(item => item.done);
-  const isPricedList = items.some(hasPrice);
 
   const handleEditPrice = useCallback(
     (item: ChecklistItem) => {
@@ -48,16 +64,29 @@ export function Checklist({ draft, ref }: ChecklistProps): ReactElement {
     [openPriceSheet],
   );
 
-  function renderRow(item: ChecklistItem, index: number): ReactElement {
+  function renderRow({ item: rowKey, index }: ListRenderItemInfo<string>): ReactElement {
+    const followingRowCount = rowKeys.length - index - 1;
+    if (rowKey === ADD_ROW_KEY) {
+      return <AddItemRow isFirst={index === 0} onPress={actions.addItem} />;
+    }
+    if (rowKey === TICKED_TITLE_KEY) {
+      return (
+        <SectionTitle
+          title={t('notes.ticked', { tickedCount: followingRowCount })}
+          action={{ label: t('notes.untickAll'), onPress: actions.untickAll }}
+          style={styles.tickedTitle}
+        />
+      );
+    }
     return (
       <ChecklistRow
-        key={item.id}
-        item={item}
-        isFirst={index === 0}
-        isLast={item === tickedItems.at(-1)}
-        isActive={item.id === activeItemId}
+        draft={draft}
+        itemId={rowKey}
+        isFirst={index === 0 || rowKeys[index - 1] === TICKED_TITLE_KEY}
+        isLast={followingRowCount === 0}
+        isActive={rowKey === activeItemId}
         isPricedList={isPricedList}
-        caretIndex={caret?.itemId === item.id ? caret.index : null}
+        caretIndex={caret?.itemId === rowKey ? caret.index : null}
         actions={actions}
         onActivate={setActiveItemId}
         onEditPrice={handleEditPrice}
@@ -65,44 +94,32 @@ export function Checklist({ draft, ref }: ChecklistProps): ReactElement {
     );
   }
 
-  // One keyed array, so that a ticked row moves with its focus and its animation. The rows are not
-  // virtualised, because recycling an input hands its focus to another item.
+  // FlashList would recycle the focused input for another item. This list keeps that row mounted.
   return (
-    <View>
-      {[
-        ...untickedItems.slice(0, rowLimit).map(renderRow),
-        <GroupedRow key="add" isFirst={untickedItems.length === 0} isLast>
-          <Touchable label={t('notes.addItem')} onPress={actions.addItem} style={styles.addButton}>
-            <Icon name="add" size={24} color="primary" />
-            <Text variant="row" color="primary">
-              {t('notes.addItem')}
-            </Text>
-          </Touchable>
-        </GroupedRow>,
-        tickedItems.length > 0 && (
-          <SectionTitle
-            key="ticked"
-            title={t('notes.ticked', { tickedCount: tickedItems.length })}
-            action={{ label: t('notes.untickAll'), onPress: actions.untickAll }}
-            style={styles.tickedTitle}
-          />
-        ),
-        ...tickedItems.slice(0, rowLimit).map(renderRow),
-      ]}
+    <>
+      <VirtualizedList<string>
+        data={rowKeys}
+        getItemCount={keys => keys.length}
+        getItem={(keys, index) => keys[index]}
+        keyExtractor={rowKey => rowKey}
+        renderItem={renderRow}
+        windowSize={MOUNTED_SCREEN_COUNT}
+        maxToRenderPerBatch={BATCH_ROW_COUNT}
+        onScrollBeginDrag={actions.clearCaret}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        contentContainerStyle={styles.content}
+        renderScrollComponent={scrollProps => <FormContent {...scrollProps} footer={footer} />}
+      />
       {pricedItem && (
         <PriceSheet {...priceSheetProps} item={pricedItem} onSave={actions.setPrice} />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  addButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md + 2,
-    minHeight: sizes.button,
-    paddingHorizontal: spacing.md + 2,
-  },
+  content: { gap: 0 },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
   tickedTitle: { marginTop: spacing.lg, marginBottom: spacing.md },
 });

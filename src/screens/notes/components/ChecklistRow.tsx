@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -10,19 +10,23 @@ import { hasPrice, hasText } from '../../../domain/checklist';
 import { createThemedStyles, fonts, sizes, spacing } from '../../../theme';
 import type { ChecklistItem } from '../../../types/note';
 import type { ChecklistActions } from '../hooks/useChecklistEditing';
+import { useDraftSelector } from '../hooks/useNoteDraft';
+import type { NoteDraft } from '../NoteDraft';
 import { ChecklistInput } from './ChecklistInput';
 import { PriceButton } from './PriceButton';
 
 const MIN_INPUT_WIDTH = 96;
 
 interface ChecklistRowProps {
-  item: ChecklistItem;
+  draft: NoteDraft;
+  itemId: string;
   isFirst: boolean;
   isLast: boolean;
   /** True for the row that was focused last. */
   isActive: boolean;
   /** True when any item of the checklist has a price. */
   isPricedList: boolean;
+  /** Set when an edit moves the focus to this row. */
   caretIndex: number | null;
   actions: ChecklistActions;
   onActivate(itemId: string): void;
@@ -30,7 +34,8 @@ interface ChecklistRowProps {
 }
 
 function ChecklistRowContent({
-  item,
+  draft,
+  itemId,
   isFirst,
   isLast,
   isActive,
@@ -39,10 +44,23 @@ function ChecklistRowContent({
   actions,
   onActivate,
   onEditPrice,
-}: ChecklistRowProps): ReactElement {
+}: ChecklistRowProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { rowProps, collapseRow } = useRowCollapse(item.id);
+  const { rowProps, collapseRow } = useRowCollapse(itemId);
+  const item = useDraftSelector(draft, state =>
+    state.content.items.find(({ id }) => id === itemId),
+  );
+
+  useEffect(() => {
+    if (caretIndex !== null) {
+      actions.takeFocus(itemId);
+    }
+  }, [actions, caretIndex, itemId]);
+
+  if (item === undefined) {
+    return null;
+  }
   const name = item.text.trim() || t('notes.item');
   const canEditPrice = hasPrice(item) || (hasText(item) && (isActive || isPricedList));
 

@@ -41,21 +41,32 @@ export function NoteEditor({ note, initialContent }: NoteEditorProps): ReactElem
     }
   }
 
+  const titleAndChips = (
+    <>
+      <TitleField
+        draft={draft}
+        onSubmit={() => (isChecklist ? checklistRef : bodyRef).current?.focus()}
+      />
+      <NoteChips draft={draft} isChecklist={isChecklist} />
+    </>
+  );
+
   return (
     <Screen>
       <NoteEditorHeader draft={draft} onDelete={handleDelete} />
-      <FormContent footer={hasFooter && <ChecklistFooter draft={draft} />}>
-        <TitleField
+      {isChecklist ? (
+        <Checklist
+          ref={checklistRef}
           draft={draft}
-          onSubmit={() => (isChecklist ? checklistRef : bodyRef).current?.focus()}
+          header={titleAndChips}
+          footer={hasFooter && <ChecklistFooter draft={draft} />}
         />
-        <NoteChips draft={draft} isChecklist={isChecklist} />
-        {isChecklist ? (
-          <Checklist ref={checklistRef} draft={draft} />
-        ) : (
+      ) : (
+        <FormContent>
+          {titleAndChips}
           <BodyField ref={bodyRef} draft={draft} />
-        )}
-      </FormContent>
+        </FormContent>
+      )}
       <NoteExitGuard draft={draft} onLeaveEmpty={handleDelete} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { showWarningToast } from '../../../components/modals/toasts';
@@ -19,6 +19,10 @@ import { useItemUndo } from './useItemUndo';
 
 export interface ChecklistActions {
   registerInput(itemId: string, input: TextInput | null): void;
+  /** Called by the row that `caret` names, once it is mounted. */
+  takeFocus(itemId: string): void;
+  /** Keeps a row that is still unmounted, as after a long paste, from taking the focus later. */
+  clearCaret(): void;
   /** Focuses the first unticked item, which it adds if there is none. */
   focusFirstItem(): void;
   addItem(): void;
@@ -34,7 +38,7 @@ export interface ChecklistActions {
 interface ChecklistEditing {
   /** Stable, so that rows can be memoised. */
   actions: ChecklistActions;
-  /** Set for the one render in which an edit moves the caret. */
+  /** Set from an edit that moves the caret until its row takes the focus. */
   caret: ItemCaret | null;
 }
 
@@ -58,13 +62,6 @@ export function useChecklistEditing(draft: NoteDraft): ChecklistEditing {
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const [caret, setCaret] = useState(() => getInitialCaret(draft.getState().content.items));
 
-  useEffect(() => {
-    if (caret) {
-      inputs.get(caret.itemId)?.focus();
-      setCaret(null);
-    }
-  }, [inputs, caret]);
-
   const actions = useMemo((): ChecklistActions => {
     const getItems = (): ChecklistItem[] => draft.getState().content.items;
     const findItem = (itemId: string): ChecklistItem | undefined =>
@@ -75,9 +72,8 @@ export function useChecklistEditing(draft: NoteDraft): ChecklistEditing {
         showWarningToast(t('notes.tooManyItems', { maximum: MAX_CHECKLIST_ITEM_COUNT }));
         return;
       }
-      const isAccepted = draft.setContent({ ...draft.getState().content, items });
-      if (isAccepted && nextCaret) {
-        setCaret(nextCaret);
+      if (draft.setContent({ ...draft.getState().content, items })) {
+        setCaret(nextCaret ?? null);
       }
     }
 
@@ -105,11 +101,11 @@ export function useChecklistEditing(draft: NoteDraft): ChecklistEditing {
     function removeItem(itemId: string): void {
       const item = findItem(itemId);
       const adjacentItem = item && findAdjacentItem(getItems(), item);
+      replaceItem(itemId, () => []);
       if (adjacentItem && inputs.get(itemId)?.isFocused()) {
-        // Unmounting the focused input closes the keyboard, so the focus moves first.
+        // Unmounting the focused input closes the keyboard, so the focus moves before the render.
         focusItem(adjacentItem);
       }
-      replaceItem(itemId, () => []);
     }
 
     function removeItemWithUndo(itemId: string): void {
@@ -126,6 +122,11 @@ export function useChecklistEditing(draft: NoteDraft): ChecklistEditing {
 
     return {
       registerInput: (itemId, input) => inputs.set(itemId, input),
+      takeFocus(itemId) {
+        inputs.get(itemId)?.focus();
+        setCaret(null);
+      },
+      clearCaret: () => setCaret(null),
       focusFirstItem() {
         const item = getItems().find(({ done }) => !done);
         return item ? focusItem(item) : addItem();

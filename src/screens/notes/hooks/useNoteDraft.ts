@@ -1,5 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
 import { hasPrice } from '../../../domain/checklist';
 import { useAppDispatch } from '../../../state/hooks';
 import type { AppDispatch } from '../../../state/store';
@@ -53,10 +55,11 @@ export function useNoteDraft(note: Note | null, initialContent: NoteContent): No
   return draft;
 }
 
-/** Selects part of a draft. `selector` must return a primitive or a reference that the state holds. */
+/** Selects part of a draft. A result that is shallowly equal to the previous one causes no render. */
 export function useDraftSelector<Value>(
   draft: NoteDraft,
   selector: (state: NoteDraftState) => Value,
 ): Value {
-  return useSyncExternalStore(draft.subscribe, () => selector(draft.getState()));
+  const [getStableValue] = useState(() => lruMemoize((value: Value) => value, shallowEqual));
+  return useSyncExternalStore(draft.subscribe, () => getStableValue(selector(draft.getState())));
 }
