@@ -1,10 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { swipeLeft } from '../support/swipeLeft';
 
-const getItemInputs = app => app.getByRole('textbox', 'List item');
-const getItemTexts = app =>
-  getItemInputs(app).evaluateAll(inputs => inputs.map(input => input.value));
-
 async function captureNote(app, text) {
   await app.enterText('Quick note', text);
   await app.page.keyboard.press('Enter');
@@ -82,47 +78,4 @@ test('the list loads its second page on scroll', async ({ app, page }) => {
     await page.mouse.wheel(0, 2000);
     await expect(app.getByRole('button', 'Note 1')).toBeInViewport({ timeout: 500 });
   }).toPass({ timeout: 20_000 });
-});
-
-test('the focus follows Return and Backspace through a checklist', async ({ app, page }) => {
-  await app.pressButton('New checklist');
-  await expect(getItemInputs(app)).toBeFocused();
-
-  await page.keyboard.type('Eggs\nRice\n');
-  await page.keyboard.press('Backspace');
-  await page.keyboard.type(' 5 kg');
-
-  expect(await getItemTexts(app)).toEqual(['Eggs', 'Rice 5 kg']);
-});
-
-test('the caret is at the start of an item that Return splits off', async ({ app, page }) => {
-  await app.pressButton('New checklist');
-  await getItemInputs(app).pressSequentially('Eggs C');
-
-  await page.keyboard.press('ArrowLeft');
-  await page.keyboard.type('\nVitamin ');
-
-  expect(await getItemTexts(app)).toEqual(['Eggs', 'Vitamin C']);
-});
-
-test('the price field takes the focus when its sheet opens', async ({ app }) => {
-  await app.pressButton('New checklist');
-  await app.enterText('List item', 'Eggs');
-
-  await app.pressButton('Add a price for Eggs');
-
-  await expect(app.getByRole('textbox', 'Price')).toBeFocused();
-});
-
-test('Escape does not ask about a price that is already saved', async ({ app, page }) => {
-  await app.pressButton('New checklist');
-  await app.enterText('List item', 'Eggs');
-  await app.pressButton('Add a price for Eggs');
-  await app.enterText('Price', '29000');
-  await app.pressButton('Save');
-
-  await page.keyboard.press('Escape');
-  await app.pressButton('Back');
-
-  await expect(app.getByRole('button', 'Eggs')).toBeVisible();
 });

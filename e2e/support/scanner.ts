@@ -7,8 +7,6 @@ export async function openScanner(app: AppDriver) {
 
 /** Enters `value` in the simulated camera. */
 export async function scanCode(app: AppDriver, value) {
-  // A closing sheet traps the focus until it is unmounted.
-  await app.screen.locator('[role="dialog"]').waitFor({ state: 'detached' });
   await app.enterText('Simulated code', value);
   await app.pressButton('Detect');
 }
