@@ -51,11 +51,18 @@ export function serializeBackup(
   createdAt: number,
   tables: SerializedTable[],
 ): string {
-  const tableTexts = tables.map(
-    ({ tableName, columns, rowBatches }) =>
-      `"${tableName}":{"columns":${JSON.stringify(columns)},"rows":[\n${rowBatches.join(ROW_SEPARATOR)}]}`,
-  );
-  return `${SIGNATURE},"version":${version},"createdAt":${createdAt},"tables":{\n${tableTexts.join(',\n')}}}`;
+  const tableParts = tables.flatMap(({ tableName, columns, rowBatches }, tableIndex) => [
+    tableIndex === 0 ? '' : ',',
+    `\n"${tableName}":{"columns":${JSON.stringify(columns)},"rows":[\n`,
+    ...rowBatches.flatMap((batch, index) => (index === 0 ? batch : [ROW_SEPARATOR, batch])),
+    ']}',
+  ]);
+  // Each join copies its text, so the whole file is joined only once.
+  return [
+    `${SIGNATURE},"version":${version},"createdAt":${createdAt},"tables":{`,
+    ...tableParts,
+    '}}',
+  ].join('');
 }
 
 /** Also true for text that ends inside the signature, such as an empty download. */
