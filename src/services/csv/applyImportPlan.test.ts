@@ -2,6 +2,7 @@ import { EXPORT_HEADER, importCsv, joinLines, toCsvLines } from '../../../test/c
 import { createSeededAdapters, createTransaction, getBalances } from '../../../test/factories';
 import { listTransactionPage } from '../../database/repositories/history';
 import { saveSettings } from '../settings';
+import { INSERT_BATCH_SIZE } from './applyImportPlan';
 
 const COFFEE_LINE = '2027-01-05,12:30,expense,25000,Cash,,Food & drink,Kopi';
 
@@ -105,7 +106,7 @@ test('stores nothing when a later batch fails', async () => {
       throw new Error('SQLITE_FULL');
     }
   });
-  const lines = [...Array(600).fill(COFFEE_LINE), '2027-01-05,,income,5,Bank,,,last'];
+  const lines = [...Array(INSERT_BATCH_SIZE).fill(COFFEE_LINE), '2027-01-05,,income,5,Bank,,,last'];
 
   await expect(importLines(...lines)).rejects.toThrow('SQLITE_FULL');
 

@@ -16,7 +16,8 @@ import type { CsvTransaction, ImportPlan } from '../../types/csv';
 import type { ProgressListener } from '../../types/progress';
 import type { Transaction } from '../../types/transaction';
 
-const BATCH_SIZE = 500;
+/** Each statement journals every index page that it changes, so small batches copy more pages. */
+export const INSERT_BATCH_SIZE = 2000;
 
 interface IdLookups {
   getWalletId(name: string): string;
@@ -97,7 +98,7 @@ export function applyImportPlan(
         income: await insertCategories(transaction, plan, 'income'),
       },
     };
-    const batches = chunk(plan.transactions, BATCH_SIZE);
+    const batches = chunk(plan.transactions, INSERT_BATCH_SIZE);
     for (const [index, batch] of batches.entries()) {
       await insertTransactions(
         transaction,
