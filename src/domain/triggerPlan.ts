@@ -50,21 +50,19 @@ function getTriggerRepeat(reminder: Reminder, now: number): TriggerRepeat {
   return toInstant(addPeriods(localAnchor, repeat, -1)) <= now ? repeat : 'none';
 }
 
-function listNextTriggers(reminder: Reminder, now: number): PlannedTrigger[] {
-  const triggers = listUnsettledOccurrences(reminder, now, 1).map(fireAt =>
-    createTrigger(reminder, fireAt, getTriggerRepeat(reminder, now)),
+/** `next` is the first occurrence and the snooze, and `later` the occurrences after the first. */
+function listReminderTriggers(
+  reminder: Reminder,
+  now: number,
+): { next: PlannedTrigger[]; later: PlannedTrigger[] } {
+  const repeat = getTriggerRepeat(reminder, now);
+  const maxCount = repeat === 'none' ? LOOKAHEAD_COUNT : 1;
+  const triggers = listUnsettledOccurrences(reminder, now, maxCount).map(fireAt =>
+    createTrigger(reminder, fireAt, repeat),
   );
   const snoozedUntil = getActiveSnooze(reminder, now);
-  return snoozedUntil === null ? triggers : [...triggers, createTrigger(reminder, snoozedUntil)];
-}
-
-function listLaterTriggers(reminder: Reminder, now: number): PlannedTrigger[] {
-  if (getTriggerRepeat(reminder, now) !== 'none') {
-    return [];
-  }
-  return listUnsettledOccurrences(reminder, now, LOOKAHEAD_COUNT)
-    .slice(1)
-    .map(fireAt => createTrigger(reminder, fireAt));
+  const snoozeTriggers = snoozedUntil === null ? [] : [createTrigger(reminder, snoozedUntil)];
+  return { next: [...triggers.slice(0, 1), ...snoozeTriggers], later: triggers.slice(1) };
 }
 
 /** Returns the triggers to hold: every next occurrence, soonest first, and then the later ones. */
@@ -73,8 +71,9 @@ export function planTriggers(
   now: number,
   maxCount: number,
 ): PlannedTrigger[] {
-  const nextTriggers = enabledReminders.flatMap(reminder => listNextTriggers(reminder, now));
-  const laterTriggers = enabledReminders.flatMap(reminder => listLaterTriggers(reminder, now));
+  const triggersByReminder = enabledReminders.map(reminder => listReminderTriggers(reminder, now));
+  const nextTriggers = triggersByReminder.flatMap(({ next }) => next);
+  const laterTriggers = triggersByReminder.flatMap(({ later }) => later);
   const triggers = [...sortBy(nextTriggers, 'fireAt'), ...sortBy(laterTriggers, 'fireAt')];
   return uniqBy(triggers, 'id').slice(0, maxCount);
 }
