@@ -22,10 +22,6 @@ function toSqlValue(value: SqlValue | boolean = null): SqlValue {
   return typeof value === 'boolean' ? Number(value) : value;
 }
 
-export function createPlaceholders(count: number): string {
-  return Array(count).fill('?').join(', ');
-}
-
 /** Joins conditions with AND. An empty list matches every row. */
 export function joinConditions(conditions: SqlFragment[]): SqlFragment {
   return {
@@ -91,7 +87,7 @@ export async function upsertRow(
     .filter(column => column !== 'id')
     .map(column => `${column} = excluded.${column}`);
   await executor.execute(
-    `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${createPlaceholders(columns.length)})
+    `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
     Object.values(row).map(toSqlValue),
   );
