@@ -42,10 +42,12 @@ export const HistoryList = memo(function HistoryListView({
   const { t } = useTranslation();
   const padding = useContentPadding();
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
-  const totalsQuery = useGetFilterTotalsQuery(filter);
   const pagesQuery = useListHistoryInfiniteQuery(filter);
   const { data, hasNextPage, fetchNextPage } = pagesQuery;
   const items = useMemo(() => buildHistoryItems(data?.pages ?? []), [data]);
+  // The totals scan every match, so they follow the first page, and only when it has a row.
+  const hasMatches = Boolean(pagesQuery.currentData?.pages[0]?.transactions.length);
+  const totalsQuery = useGetFilterTotalsQuery(filter, { skip: !hasMatches });
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0 });
@@ -53,7 +55,7 @@ export const HistoryList = memo(function HistoryListView({
 
   // While a new filter loads, the previous rows stay, but the previous empty state does not.
   const isLoading = items.length === 0 && !pagesQuery.currentData;
-  if (isLoading || !totalsQuery.data || pagesQuery.isError || totalsQuery.isError) {
+  if (isLoading || pagesQuery.isError || totalsQuery.isError) {
     return <QueryFallback queries={[pagesQuery, totalsQuery]} />;
   }
   if (items.length === 0) {
@@ -67,7 +69,7 @@ export const HistoryList = memo(function HistoryListView({
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
-      ListHeaderComponent={<FilterTotalsCard totals={totalsQuery.data} />}
+      ListHeaderComponent={<FilterTotalsCard totals={totalsQuery.currentData} />}
       // The default would hide a new first row above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => hasNextPage && fetchNextPage()}
