@@ -8,6 +8,7 @@ import {
   type TransactionWithFee,
 } from '../../services/transactions';
 import { baseApi, createQueryFn } from './baseApi';
+import { splitsApi } from './splitsApi';
 
 export const transactionsApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -18,6 +19,14 @@ export const transactionsApi = baseApi.injectEndpoints({
     }),
     saveTransaction: build.mutation<SaveTransactionResult, SaveTransactionInput>({
       queryFn: createQueryFn(saveTransaction),
+      // Until the split is read again, its screen would show the editor, which blocks a Back press.
+      async onQueryStarted({ record, source }, { dispatch, queryFulfilled }) {
+        const result = await queryFulfilled.catch(() => null);
+        if (result && source?.kind === 'split') {
+          const saved = { split: { ...source.split, expenseId: record.id }, expense: record };
+          dispatch(splitsApi.util.updateQueryData('findSplit', source.split.id, () => saved));
+        }
+      },
       invalidatesTags: (_result, _error, { feeAmount, source }) => [
         'Transaction',
         // A fee creates the category Fees again if it was deleted.

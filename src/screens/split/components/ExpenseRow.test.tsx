@@ -87,6 +87,15 @@ describe('from an unsaved split', () => {
     expect(screen.getByText('My share is saved as an expense')).toBeOnTheScreen();
   });
 
+  test('lets Back close the screen before the saved split is read again', async () => {
+    adapters.database.failStatements(sql => sql === 'SELECT * FROM splits WHERE id = ?');
+    await saveShareAsExpense();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Tools' })).toBeOnTheScreen();
+  });
+
   test('keeps the input and saves nothing when it is cancelled', async () => {
     await pressButton('Save my share as expense');
     await pressButton('Close');
