@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../../components/forms/SearchField';
 import { QueryFallback } from '../../../components/layout/QueryFallback';
 import { ListRow } from '../../../components/lists/ListRow';
+import { RadioRow } from '../../../components/lists/RadioRow';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { Icon } from '../../../components/ui/Icon';
 import { PALETTE } from '../../../domain/palette';
 import { useListNotesInfiniteQuery } from '../../../state/api/notesApi';
 import { spacing } from '../../../theme';
@@ -30,16 +30,13 @@ export function NotePicker({ selectedId, onSelect }: NotePickerProps): ReactElem
   const isSearching = searchQuery.trim() !== '';
 
   function renderNote({ item }: { item: NoteSummary }): ReactElement {
-    const isSelected = item.id === selectedId;
     return (
-      <ListRow
-        role="radio"
-        aria-checked={isSelected}
+      <RadioRow
+        isSelected={item.id === selectedId}
         icon={item.itemCount > 0 ? 'checkbox' : 'document-text'}
         iconTint={PALETTE.amber}
         title={item.title || t('reminders.note.untitled')}
         subtitle={formatRelativeDate(toLocalTimestamp(item.updatedAt))}
-        trailing={isSelected && <Icon name="checkmark-circle" size={22} color="primary" />}
         onPress={() => onSelect(item.id)}
       />
     );
