@@ -1,4 +1,12 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -15,17 +23,21 @@ interface FormContentProps extends ScrollViewProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-/** The scrolling body of a form. It keeps the focused field above the keyboard and the footer. */
-export function FormContent({
-  footer,
+const SlotContext = createContext<Pick<FormContentProps, 'children' | 'footer'>>({});
+
+function Slot({ name }: { name: 'children' | 'footer' }): ReactNode {
+  return useContext(SlotContext)[name];
+}
+
+const KeyboardFrame = memo(function KeyboardFrameView({
+  hasFooter,
   contentContainerStyle,
   ...scrollProps
-}: FormContentProps): ReactElement {
+}: Omit<FormContentProps, 'children' | 'footer'> & { hasFooter: boolean }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const padding = useContentPadding();
   const [footerHeight, setFooterHeight] = useState(0);
-  const hasFooter = Boolean(footer);
 
   return (
     <>
@@ -39,18 +51,30 @@ export function FormContent({
           hasFooter && styles.contentAboveFooter,
           contentContainerStyle,
         ]}
-      />
+      >
+        <Slot name="children" />
+      </KeyboardAwareScrollView>
       {hasFooter && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
           >
-            {footer}
+            <Slot name="footer" />
           </View>
         </KeyboardStickyView>
       )}
     </>
+  );
+});
+
+/** The scrolling body of a form. It keeps the focused field above the keyboard and the footer. */
+export function FormContent({ children, footer, ...frameProps }: FormContentProps): ReactElement {
+  // As props, the content would render the frame's animated views again on each key press.
+  return (
+    <SlotContext value={{ children, footer }}>
+      <KeyboardFrame {...frameProps} hasFooter={Boolean(footer)} />
+    </SlotContext>
   );
 }
 
