@@ -1,9 +1,15 @@
-import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
+
+interface DeferredProps {
+  /** Also defers the mount, for content that starts below the visible area. */
+  isInitiallyHidden?: boolean;
+  children: ReactNode;
+}
 
 /**
  * Updates its children in a later, interruptible render, so that a typed character shows before its
  * results. Until then they keep their previous handlers, so a control that saves stays outside.
  */
-export function Deferred({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(children);
+export function Deferred({ isInitiallyHidden, children }: DeferredProps): ReactNode {
+  return useDeferredValue(children, isInitiallyHidden ? null : undefined);
 }

@@ -115,7 +115,7 @@ export function ConverterScreen(): ReactElement {
             onUnitChange={setTargetUnit}
           />
         </Card>
-        <Deferred>
+        <Deferred isInitiallyHidden>
           <OtherUnits value={value} from={from} to={to} onSelect={setTargetUnit} />
         </Deferred>
       </FormContent>

@@ -3,6 +3,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useAdapters } from '../../../adapters/AdaptersContext';
+import { Deferred } from '../../../components/Deferred';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { FormContent } from '../../../components/layout/FormContent';
 import { Screen } from '../../../components/layout/Screen';
@@ -110,11 +111,13 @@ export function ReminderForm(props: ReminderFormProps): ReactElement {
           </Card>
           <TimeField />
           <RepeatField />
-          <SectionTitle title={t('reminders.editor.attach')} />
-          <RowGroup>
-            <LinkedNoteRow />
-            <BillRow />
-          </RowGroup>
+          <Deferred isInitiallyHidden>
+            <SectionTitle title={t('reminders.editor.attach')} />
+            <RowGroup>
+              <LinkedNoteRow />
+              <BillRow />
+            </RowGroup>
+          </Deferred>
         </FormContent>
       </FormProvider>
       <DiscardGuard hasChanges={form.formState.isDirty} isFinished={isFinished} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../../../components/Deferred';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import type { MonthReport } from '../../../services/statistics';
@@ -23,8 +24,10 @@ function StatisticsCards({ report }: { report: MonthReport }): ReactElement {
       {hasTransactions ? (
         <>
           <CategorySharesCard report={report} onOpenHistory={openHistory} />
-          <RecentMonthsCard months={report.recentMonths} />
-          <CalendarCard report={report} onOpenHistory={openHistory} />
+          <Deferred isInitiallyHidden>
+            <RecentMonthsCard months={report.recentMonths} />
+            <CalendarCard report={report} onOpenHistory={openHistory} />
+          </Deferred>
         </>
       ) : (
         <EmptyState
