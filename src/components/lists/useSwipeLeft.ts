@@ -35,20 +35,27 @@ export function useSwipeLeft(recordId: string, onSwipe: () => Promise<void>): Sw
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const [isDisplaced, setIsDisplaced] = useState(false);
   const onSwipeRef = useRef(onSwipe);
+  // A touch can outlast its record, and its release would then remove the row's next record.
+  const isTouchStaleRef = useRef(false);
 
   useEffect(() => {
     onSwipeRef.current = onSwipe;
   });
 
   useEffect(() => {
+    isTouchStaleRef.current = true;
     offset.set(0);
     setIsDisplaced(false);
   }, [offset, recordId]);
 
   // A new configuration is sent to the native handler, so a recycled row keeps the same one.
   const config = useMemo((): PanGestureConfig => {
+    function handleTouchStart(): void {
+      isTouchStaleRef.current = false;
+    }
+
     async function handleRelease(isSwipe: boolean): Promise<void> {
-      if (isSwipe) {
+      if (isSwipe && !isTouchStaleRef.current) {
         offset.set(withTiming(-Dimensions.get('window').width, { duration }));
         await onSwipeRef.current();
       }
@@ -64,6 +71,10 @@ export function useSwipeLeft(recordId: string, onSwipe: () => Promise<void>): Sw
 
     return {
       activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+      onBegin: () => {
+        'worklet';
+        scheduleOnRN(handleTouchStart);
+      },
       onActivate: () => {
         'worklet';
         scheduleOnRN(setIsDisplaced, true);
