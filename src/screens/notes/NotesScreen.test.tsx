@@ -153,6 +153,15 @@ describe('quick capture', () => {
     expect(getField().props.value).toHaveLength(100_001);
   });
 
+  test('keeps text over the limit that a new checklist refuses', async () => {
+    await enterText('Quick note', 'a'.repeat(100_001));
+
+    await pressButton('New checklist');
+    await pressButton('Back');
+
+    expect(getField().props.value).toHaveLength(100_001);
+  });
+
   test.each([
     ['app', () => suspendApp(adapters, 0)],
     ['tab', () => selectTab('Tools')],

@@ -50,7 +50,10 @@ export function QuickCapture({ isHidden }: { isHidden: boolean }): ReactElement 
 
   function handleNewChecklist(): void {
     const initialText = textRef.current;
-    setText('');
+    // The editor refuses text past the limit, so the field keeps the only copy.
+    if (!violation) {
+      setText('');
+    }
     navigation.navigate('NoteEditor', { initialText, isChecklist: true });
   }
 
