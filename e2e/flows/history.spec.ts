@@ -22,3 +22,15 @@ test('scrolls to the oldest day and back to today', async ({ app }) => {
 
   await expect(app.getByRole('heading', /^Yesterday/)).toBeInViewport();
 });
+
+test('a search from a scrolled list keeps the focus and starts at the top', async ({ app }) => {
+  await launchWalletTab(app, { hasSampleData: true });
+  await app.pressButton('See all');
+  await scrollToDay(app, 'Wed, 1 Jul 2026', 1);
+  const searchField = app.screen.getByLabel('Search notes, categories, amounts');
+
+  await searchField.pressSequentially('food');
+
+  await expect(app.getByText('Entries')).toBeInViewport();
+  await expect(searchField).toBeFocused();
+});

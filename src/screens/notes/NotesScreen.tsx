@@ -27,7 +27,7 @@ export function NotesScreen(): ReactElement {
 
   function handleSearch(text: string): void {
     setSearchText(text);
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({ animated: false });
   }
 
   function renderEmptyContent(): ReactElement {

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { QueryFallback } from '../../../components/layout/QueryFallback';
 import { useContentPadding } from '../../../components/layout/useContentPadding';
 import { isFiltered } from '../../../domain/transactions';
@@ -50,7 +51,7 @@ export const HistoryList = memo(function HistoryListView({
   const totalsQuery = useGetFilterTotalsQuery(filter, { skip: !hasMatches });
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0 });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 
   // While a new filter loads, the previous rows stay, but the previous empty state does not.
@@ -74,7 +75,7 @@ export const HistoryList = memo(function HistoryListView({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => hasNextPage && fetchNextPage()}
       onEndReachedThreshold={PREFETCH_THRESHOLD}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...padding, paddingTop: spacing.xs }}
     />

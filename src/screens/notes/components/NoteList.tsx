@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useContentPadding } from '../../../components/layout/useContentPadding';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { memoWithStableHandlers } from '../../../components/memoWithStableHandlers';
@@ -107,7 +107,7 @@ export const NoteList = memoWithStableHandlers(function NoteListView({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[styles.content, padding]}
     />
   );
