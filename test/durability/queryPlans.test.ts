@@ -1,6 +1,7 @@
+import { countSettlements } from '../../src/database/repositories/bills';
 import { listCategoriesByUsage } from '../../src/database/repositories/categoryUsage';
 import { listTransactionsInMinutes } from '../../src/database/repositories/csvTransactions';
-import { getDayTotals } from '../../src/database/repositories/history';
+import { getDayTotals, getPeriodTotals } from '../../src/database/repositories/history';
 import { listDeletedNotePage, listNotePage } from '../../src/database/repositories/notes';
 import { listBillReminders, listPastReminders } from '../../src/database/repositories/reminders';
 import { listSplitPage } from '../../src/database/repositories/splits';
@@ -46,8 +47,10 @@ test.each([
 
 test.each([
   ['day totals', 'transactionsByTime', () => getDayTotals(database, FILTER, { start: 0, end: 1 })],
+  ['month totals', 'transactionsByPeriod', () => getPeriodTotals(database, { start: 0, end: 1 })],
   ['category usage', 'transactionsByPeriod', () => listCategoriesByUsage(database, 0)],
   ['bill payments', 'transactionsByBill', () => listBillReminders(database)],
+  ['settled bills', 'transactionsByBill', () => countSettlements(database)],
   ['possible duplicates', 'transactionsByTime', () => listTransactionsInMinutes(database, [0])],
   ['the fee of a transfer', 'transactionsByTransfer', () => findTransferFee(database, 'a')],
 ])('finds %s by a search of %s', async (_name, indexName, read) => {

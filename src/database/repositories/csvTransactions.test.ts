@@ -18,6 +18,16 @@ test('an export page holds the newest rows, newest first', async () => {
   expect(rows.map(row => row.note)).toEqual(['12:00', '11:00', '10:00']);
 });
 
+test.each(['007', '{ "a": [1] }', 'Kopi "tubruk" \\ ☕'])(
+  'an export page keeps the note %s as text',
+  async note => {
+    const adapters = await createSeededAdapters();
+    await createTransaction(adapters, { note });
+
+    expect(await listExportPage(adapters.database, {}, null, 1)).toMatchObject([{ note }]);
+  },
+);
+
 test('lists the rows from the first to the last millisecond of each minute', async () => {
   const database = await createDatabase([
     '08:59:59.999',
