@@ -9,8 +9,6 @@ interface OptionRowProps<Value> extends Pick<
 > {
   options: Option<Value>[];
   selectedValue: Value | null;
-  /** Shown when no option is selected. */
-  placeholder?: string;
   onSelect(value: Value): void;
 }
 
@@ -18,7 +16,6 @@ interface OptionRowProps<Value> extends Pick<
 export function OptionRow<Value extends string | number>({
   options,
   selectedValue,
-  placeholder,
   onSelect,
   ...rowProps
 }: OptionRowProps<Value>): ReactElement {
@@ -26,12 +23,7 @@ export function OptionRow<Value extends string | number>({
   const selectedOption = options.find(option => option.value === selectedValue);
   return (
     <>
-      <ListRow
-        {...rowProps}
-        value={selectedOption?.title ?? placeholder}
-        hasChevron
-        onPress={sheet.open}
-      />
+      <ListRow {...rowProps} value={selectedOption?.title} hasChevron onPress={sheet.open} />
       <OptionSheet
         {...sheet.props}
         title={rowProps.title}
