@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { QueryFallback } from '../../../components/layout/QueryFallback';
 import { useContentPadding } from '../../../components/layout/useContentPadding';
+import { PREFETCH_THRESHOLD } from '../../../components/lists/pagination';
 import { isFiltered } from '../../../domain/transactions';
 import {
   useGetFilterTotalsQuery,
@@ -16,9 +17,6 @@ import { DayHeading } from './DayHeading';
 import { EmptyHistory } from './EmptyHistory';
 import { FilterTotalsCard } from './FilterTotalsCard';
 import { HistoryRow } from './HistoryRow';
-
-/** Distance from the end of the list at which the next page loads, in list heights. */
-const PREFETCH_THRESHOLD = 2;
 
 const getItemKey = (item: HistoryItem): string => item.key;
 const getItemType = (item: HistoryItem): string => item.kind;

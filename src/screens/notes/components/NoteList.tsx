@@ -4,6 +4,7 @@ import { useCallback, useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useContentPadding } from '../../../components/layout/useContentPadding';
+import { PREFETCH_THRESHOLD } from '../../../components/lists/pagination';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { memoWithStableHandlers } from '../../../components/memoWithStableHandlers';
 import { useDeleteNoteMutation } from '../../../state/api/notesApi';
@@ -106,6 +107,7 @@ export const NoteList = memoWithStableHandlers(function NoteListView({
       // The default would scroll a note that is added at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
+      onEndReachedThreshold={PREFETCH_THRESHOLD}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={[styles.content, padding]}
