@@ -45,6 +45,9 @@ export function createStore(adapters: Adapters, onWriteError: () => void): Promi
         immutableCheck: false,
         serializableCheck: false,
       }).concat(baseApi.middleware, createWriteErrorMiddleware(onWriteError)),
+    // By default a query result waits for the next frame, and then renders in one task with a scroll.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
   return new Promise(resolve => {
     const persistor = persistStore(store, null, () => resolve({ ...store, persistor }));
