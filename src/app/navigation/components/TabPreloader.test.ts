@@ -1,5 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { advanceClock, pressButton, renderApp, selectTab } from '../../../../test/renderApp';
+import { confirmErase, openSettingsRow } from '../../../../test/backup';
+import { createTransaction } from '../../../../test/factories';
+import {
+  advanceClock,
+  pressButton,
+  renderApp,
+  restartApp,
+  selectTab,
+} from '../../../../test/renderApp';
+import { updateSettings } from '../../../database/repositories/settings';
 
 const IDLE_DELAY_MS = 1000;
 
@@ -56,4 +65,26 @@ test('no tab mounts while another screen covers the tabs', async () => {
   await runIdlePeriods(3);
 
   expect(queryHiddenText('Total balance')).toBeNull();
+});
+
+test('a tab that is preloaded behind the lock stays hidden', async () => {
+  await updateSettings(adapters.database, { lockEnabled: true });
+  adapters.authenticator.result = 'cancelled';
+  await restartApp(adapters);
+
+  await runIdlePeriods(1);
+
+  expect(queryHiddenText('Total balance')).not.toBeVisible();
+});
+
+test('erasing all data also clears a preloaded tab', async () => {
+  await createTransaction(adapters, { note: 'Bakso' });
+  await runIdlePeriods(1);
+  expect(queryHiddenText('Bakso')).not.toBeNull();
+  await openSettingsRow('Erase all data');
+
+  await confirmErase();
+  await selectTab('Wallet');
+
+  expect(queryHiddenText('Bakso')).toBeNull();
 });
