@@ -6,7 +6,6 @@ import { Deferred } from '../../../components/Deferred';
 import { FormContent } from '../../../components/layout/FormContent';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import { RowGroup } from '../../../components/lists/RowGroup';
 import { DiscardGuard } from '../../../components/modals/DiscardGuard';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -20,12 +19,11 @@ import { evaluateSplitDraft } from '../evaluateSplitDraft';
 import { useSplitActions } from '../hooks/useSplitActions';
 import { useSplitFormatter } from '../hooks/useSplitFormatter';
 import { createEmptyDraft, hasSameInput, reduceSplitDraft, toSplitDraft } from '../splitDraft';
-import { labelPeople } from '../splitText';
 import { BillFields } from './BillFields';
 import { ButtonRow } from './ButtonRow';
 import { EditorFooter } from './EditorFooter';
 import { ExpenseRow } from './ExpenseRow';
-import { ShareRow } from './ShareRow';
+import { ShareList } from './ShareList';
 import { TitleSheet } from './TitleSheet';
 
 interface SplitEditorProps {
@@ -121,11 +119,7 @@ export function SplitEditor({ splitId, stored }: SplitEditorProps): ReactElement
             dispatch={dispatch}
           />
           <Deferred>
-            <RowGroup>
-              {labelPeople(draft.people, t).map(person => (
-                <ShareRow key={person.id} split={split} person={person} />
-              ))}
-            </RowGroup>
+            <ShareList people={draft.people} split={split} />
           </Deferred>
           {split && !stored && (
             <ExpenseRow split={split} onCreate={() => submitDraft(openExpenseEditor)} />
