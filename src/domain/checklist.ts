@@ -24,14 +24,6 @@ export function createItem(fields: Partial<ChecklistItem> = {}): ChecklistItem {
   return { id: createId(), text: '', done: false, price: null, expenseId: null, ...fields };
 }
 
-export function insertItem(
-  items: ChecklistItem[],
-  index: number,
-  item: ChecklistItem,
-): ChecklistItem[] {
-  return [...items.slice(0, index), item, ...items.slice(index)];
-}
-
 /** Returns the non-blank lines of `text`, trimmed. */
 export function splitLines(text: string): string[] {
   return text

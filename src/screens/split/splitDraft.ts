@@ -4,6 +4,7 @@ import { toAmountInput } from '../../domain/amountInput';
 import { formatDecimalText, type MoneyFormat } from '../../domain/numberFormat';
 import type { SplitBill, SplitItem, SplitMode, SplitPerson } from '../../types/split';
 import { createId } from '../../utils/createId';
+import { insertItem } from '../../utils/insertItem';
 
 const EMPTY_TEXTS = { subtotal: '', service: '', tax: '', tip: '', deliveryFee: '', voucher: '' };
 
@@ -66,7 +67,7 @@ function removeUnknownPeople(item: SplitItem, people: SplitPerson[]): SplitItem 
 function upsertItem(items: SplitItem[], item: SplitItem, index = items.length): SplitItem[] {
   return items.some(({ id }) => id === item.id)
     ? items.map(other => (other.id === item.id ? item : other))
-    : [...items.slice(0, index), item, ...items.slice(index)];
+    : insertItem(items, index, item);
 }
 
 export function reduceSplitDraft(draft: SplitDraft, action: SplitDraftAction): SplitDraft {

@@ -7,13 +7,13 @@ import {
   hasLineBreak,
   hasPrice,
   hasText,
-  insertItem,
   setItemDone,
   splitItem,
   type ItemCaret,
 } from '../../../domain/checklist';
 import { MAX_CHECKLIST_ITEM_COUNT } from '../../../domain/notes';
 import type { ChecklistItem } from '../../../types/note';
+import { insertItem } from '../../../utils/insertItem';
 import type { NoteDraft } from '../NoteDraft';
 import { useItemUndo } from './useItemUndo';
 

@@ -1,0 +1,4 @@
+/** Returns a copy of `items` with `item` at `index`. */
+export function insertItem<Item>(items: Item[], index: number, item: Item): Item[] {
+  return [...items.slice(0, index), item, ...items.slice(index)];
+}
