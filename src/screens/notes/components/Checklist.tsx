@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, VirtualizedList, type ListRenderItemInfo } from 'react-native';
 import { FormContent } from '../../../components/layout/FormContent';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
-import { hasPrice } from '../../../domain/checklist';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { spacing } from '../../../theme';
 import type { ChecklistItem } from '../../../types/note';
@@ -32,6 +31,8 @@ export interface ChecklistHandle {
 
 interface ChecklistProps {
   draft: NoteDraft;
+  /** True when any item has a price. */
+  isPricedList: boolean;
   header: ReactElement;
   footer: ReactNode;
   ref: Ref<ChecklistHandle>;
@@ -46,10 +47,15 @@ function listRowKeys({ content: { items } }: NoteDraftState): string[] {
 }
 
 /** Each row selects its own item, so a key press does not render the list. */
-export function Checklist({ draft, header, footer, ref }: ChecklistProps): ReactElement {
+export function Checklist({
+  draft,
+  isPricedList,
+  header,
+  footer,
+  ref,
+}: ChecklistProps): ReactElement {
   const { t } = useTranslation();
   const rowKeys = useDraftSelector(draft, listRowKeys);
-  const isPricedList = useDraftSelector(draft, state => state.content.items.some(hasPrice));
   const { actions, caret } = useChecklistEditing(draft);
   const [activeItemId, setActiveItemId] = useState<string | null>(null);
   const [pricedItem, setPricedItem] = useState<ChecklistItem | null>(null);

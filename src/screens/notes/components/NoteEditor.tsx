@@ -58,6 +58,7 @@ export function NoteEditor({ note, initialContent }: NoteEditorProps): ReactElem
         <Checklist
           ref={checklistRef}
           draft={draft}
+          isPricedList={hasPrices}
           header={titleAndChips}
           footer={hasFooter && <ChecklistFooter draft={draft} />}
         />
