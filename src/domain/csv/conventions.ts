@@ -9,7 +9,7 @@ import type {
 } from '../../types/csv';
 import { findMarkedType, parseAmountCell } from './amounts';
 import { listCells } from './columns';
-import { extractDateText, parseYearlessDate } from './dates';
+import { DEFAULT_DATE_ORDER, extractDateText, parseYearlessDate } from './dates';
 import { inferYearOffsets } from './yearOffsets';
 
 const MONTH_COUNT = 12;
@@ -100,7 +100,7 @@ export function detectConventions(table: CsvTable, options: ImportOptions): File
   const dateOrder = detectDateOrder(dateCells, options);
   return {
     dateOrder,
-    year: detectYear(dateCells, options, dateOrder?.value ?? 'dayFirst'),
+    year: detectYear(dateCells, options, dateOrder?.value ?? DEFAULT_DATE_ORDER),
     positiveType: detectPositiveType(table, options),
   };
 }

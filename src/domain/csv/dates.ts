@@ -40,6 +40,9 @@ const YEARLESS_DATE =
   /^(?:\d{1,2}[-/.]\d{1,2}|\d{1,2}(?:st|nd|rd|th)?[-/.\s]*[a-z]+|[a-z]+\.? \d{1,2}(?:st|nd|rd|th)?)$/;
 const LEAP_YEAR = 2000;
 
+/** Applies while a file's own date order is undecided or does not matter. */
+export const DEFAULT_DATE_ORDER: DateOrder = 'dayFirst';
+
 /** Days since 30 December 1899, as a spreadsheet saves an unformatted date. Covers 1982 to 2064. */
 const SERIAL_DATE = /^[3-5]\d{4}(?:[.,]\d+)?$/;
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);

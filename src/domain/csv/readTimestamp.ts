@@ -8,7 +8,13 @@ import type {
 } from '../../types/csv';
 import { getDayRange } from '../localTime';
 import { getCell } from './columns';
-import { extractDateText, parseDateTime, parseTime, parseYearlessDate } from './dates';
+import {
+  DEFAULT_DATE_ORDER,
+  extractDateText,
+  parseDateTime,
+  parseTime,
+  parseYearlessDate,
+} from './dates';
 import { isSummaryLabel } from './keywords';
 
 function getDateSkipCause(cellText: string, dateOrder: DateOrder): SkipCause {
@@ -27,7 +33,7 @@ export function readTimestamp(
   conventions: FileConventions,
 ): number | RowIssue {
   const { year } = conventions;
-  const dateOrder = conventions.dateOrder?.value ?? 'dayFirst';
+  const dateOrder = conventions.dateOrder?.value ?? DEFAULT_DATE_ORDER;
   const cellText = getCell(record, mapping.date);
   const defaultYear = year?.value && year.value + (year.offsetsByCellText.get(cellText) ?? 0);
   const timestamp = parseDateTime(cellText, dateOrder, defaultYear);
