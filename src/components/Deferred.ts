@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
 interface DeferredProps {
-  /** Also defers the mount, for content that starts below the visible area. */
+  /** Also defers the mount, for the last part of a screen, whose late arrival moves nothing. */
   isInitiallyHidden?: boolean;
   children: ReactNode;
 }
