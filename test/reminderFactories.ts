@@ -1,6 +1,5 @@
 import { upsertReminder } from '../src/database/repositories/reminders';
-import { toLocalDate } from '../src/domain/bills';
-import { HOUR_MS } from '../src/domain/localTime';
+import { HOUR_MS, toLocalDate } from '../src/domain/localTime';
 import { toMinorUnits } from '../src/domain/money';
 import { buildReminder } from '../src/domain/reminders';
 import { reconcileReminders } from '../src/services/reminders/reconcileReminders';

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { upsertReminder } from '../../src/database/repositories/reminders';
 import { ensureStarterCategory } from '../../src/database/repositories/starterCategories';
-import { toLocalDate } from '../../src/domain/bills';
+import { toLocalDate } from '../../src/domain/localTime';
 import { toMinorUnits } from '../../src/domain/money';
 import { buildReminder } from '../../src/domain/reminders';
 import type { StarterKey } from '../../src/domain/starterCategories';

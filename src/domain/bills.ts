@@ -4,7 +4,7 @@ import max from 'lodash-es/max';
 import range from 'lodash-es/range';
 import union from 'lodash-es/union';
 import type { Bill, BillReminder, Reminder, ReminderSchedule } from '../types/reminder';
-import { getDayRange, toInstant, toLocalTimestamp } from './localTime';
+import { getDayRange, toInstant, toLocalDate, toLocalTimestamp } from './localTime';
 import { addPeriods, countPeriods, type Period } from './recurrence';
 
 /** Days before its due date from which the Wallet overview lists a bill. */
@@ -28,10 +28,6 @@ interface RescheduledBill extends BillTerm {
 
 export function hasBill(reminder: Reminder): reminder is BillReminder {
   return reminder.bill !== null;
-}
-
-export function toLocalDate(instant: number, utcOffsetMinutes?: number): string {
-  return new Date(toLocalTimestamp(instant, utcOffsetMinutes)).toISOString().slice(0, 10);
 }
 
 /** Returns the local timestamp of the start of `date`. An ISO date without a time parses as UTC. */

@@ -34,6 +34,11 @@ export function toInstant(localTimestamp: number): number {
   ).getTime();
 }
 
+/** Returns the local date of `instant` as YYYY-MM-DD. */
+export function toLocalDate(instant: number, utcOffsetMinutes?: number): string {
+  return new Date(toLocalTimestamp(instant, utcOffsetMinutes)).toISOString().slice(0, 10);
+}
+
 export function truncateToMinute(timestamp: number): number {
   return Math.floor(timestamp / MINUTE_MS) * MINUTE_MS;
 }

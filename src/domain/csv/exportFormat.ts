@@ -1,7 +1,7 @@
 import memoize from 'lodash-es/memoize';
 import Papa from 'papaparse';
 import type { CsvSeparator, CsvTransaction } from '../../types/csv';
-import { DAY_MS } from '../localTime';
+import { DAY_MS, toLocalDate } from '../localTime';
 import { MINOR_UNITS_PER_UNIT } from '../money';
 
 const COLUMN_NAMES = ['date', 'time', 'type', 'amount', 'wallet', 'to_wallet', 'category', 'note'];
@@ -65,9 +65,7 @@ export function formatCsvHeader(separator: CsvSeparator): string {
 export function formatCsvRows(transactions: CsvTransaction[], separator: CsvSeparator): string {
   const { delimiter, decimalSeparator } = DIALECTS[separator];
   // Dates and names repeat, so each is formatted once. Only users' text can need quotes.
-  const formatDate = memoize((dayIndex: number) =>
-    new Date(dayIndex * DAY_MS).toISOString().slice(0, 10),
-  );
+  const formatDate = memoize((dayIndex: number) => toLocalDate(dayIndex * DAY_MS, 0));
   const formatName = memoize((name: string | null) => formatTextCell(name, delimiter));
   const lines = transactions.map(transaction =>
     [

@@ -2,7 +2,7 @@ import type { Adapters } from '../../adapters/Adapters';
 import type { TextFile } from '../../adapters/files';
 import { listExportPage } from '../../database/repositories/csvTransactions';
 import { formatCsvHeader, formatCsvRows } from '../../domain/csv/exportFormat';
-import { toLocalTimestamp } from '../../domain/localTime';
+import { toLocalDate } from '../../domain/localTime';
 import type { CsvSeparator } from '../../types/csv';
 import type { TransactionFilter } from '../../types/transaction';
 
@@ -24,6 +24,6 @@ export async function createCsvFile(
     page = await listExportPage(database, filter, page.at(-1) ?? null, PAGE_SIZE);
   }
 
-  const localDate = new Date(toLocalTimestamp(clock.getCurrentTime())).toISOString().slice(0, 10);
+  const localDate = toLocalDate(clock.getCurrentTime());
   return { name: `bekal-${localDate}.csv`, mimeType: 'text/csv', text: textParts.join('') };
 }

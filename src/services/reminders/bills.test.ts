@@ -2,7 +2,7 @@ import { createSeededAdapters, createTransaction } from '../../../test/factories
 import { setLocalTime } from '../../../test/reminderFactories';
 import { insertBillSkip } from '../../database/repositories/bills';
 import { deleteTransaction } from '../../database/repositories/transactions';
-import { toLocalDate } from '../../domain/bills';
+import { toLocalDate } from '../../domain/localTime';
 import { toMinorUnits } from '../../domain/money';
 import { listDueBills } from './bills';
 import { deleteReminder, restoreReminder, saveReminder } from './reminderCommands';

@@ -8,10 +8,9 @@ import {
   listDueDates,
   parseLocalDate,
   rescheduleBill,
-  toLocalDate,
   type BillTerm,
 } from '../../domain/bills';
-import { DAY_MS } from '../../domain/localTime';
+import { DAY_MS, toLocalDate } from '../../domain/localTime';
 import type {
   BillReminder,
   DueBill,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { Banner } from '../../../components/ui/Banner';
-import { toLocalDate } from '../../../domain/bills';
+import { toLocalDate } from '../../../domain/localTime';
 import { useFormatter } from '../../../i18n/FormatterContext';
 import { useListDueBillsQuery } from '../../../state/api/billsApi';
 import { DueBillRow } from './DueBillRow';
